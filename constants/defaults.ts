@@ -1,0 +1,18 @@
+import type { Goal, Profile } from '@/types/model';
+
+export const DEFAULT_PROFILE: Omit<Profile, 'disclaimerAcceptedAt'> = {
+  sex: 'unspecified',
+  weightKg: null,
+  ageYears: null,
+  displayUnit: 'standard',
+  currency: 'EUR',
+};
+
+export const DEFAULT_GOAL: Goal = {
+  weeklyMaxStandard: null,
+  weeklyMaxSetAt: null,
+  alcoholFreeDaysTarget: null,
+  remindersOn: false,
+  summaryWeekday: 7,
+  summaryTime: '18:00',
+};

@@ -1,0 +1,2 @@
+export { estimateBac } from './bac';
+export { assessRisk } from './risk';

@@ -1,0 +1,58 @@
+import type { SQLiteDatabase } from 'expo-sqlite';
+
+import type { Repository, Table } from './repository';
+import { columnsOf, fromStored, keyColumn, type StoredRow, TABLES, toStored } from './tables';
+
+// Only the names of tables and columns are written into SQL. Every value is bound.
+
+const LAST_OF_EACH_TYPE = `
+  WHERE rowid IN (
+    SELECT (
+      SELECT rowid FROM entries WHERE drinkTypeId = drinkTypes.id
+      ORDER BY unixepoch(consumedAt) DESC, rowid DESC LIMIT 1
+    ) FROM drinkTypes WHERE deletedAt IS NULL
+  )`;
+
+export function sqliteRepository(database: SQLiteDatabase): Repository {
+  async function select<T extends Table>(table: T, where = '', values: string[] = []) {
+    const sql = `SELECT ${columnsOf(table).join()} FROM ${table} ${where} ORDER BY rowid`;
+    return fromStored(table, await database.getAllAsync<StoredRow>(sql, values));
+  }
+
+  return {
+    get: async (table, key) =>
+      (await select(table, `WHERE ${keyColumn(table)} = ?`, [key]))[0] ?? null,
+
+    list: (table) => select(table),
+
+    async put(table, row) {
+      const stored = toStored(table, row);
+      const columns = Object.keys(stored);
+      await database.runAsync(
+        `INSERT INTO ${table} (${columns.join()}) VALUES (${columns.map(() => '?').join()})
+         ON CONFLICT DO UPDATE SET ${columns.map((name) => `${name} = excluded.${name}`).join()}`,
+        Object.values(stored),
+      );
+    },
+
+    async delete(table, key) {
+      await database.runAsync(`DELETE FROM ${table} WHERE ${keyColumn(table)} = ?`, [key]);
+    },
+
+    // A timestamp starts with its local date, so comparing text selects by the diary's days.
+    entriesBetween: (first, end) =>
+      select('entries', 'WHERE consumedAt >= ? AND consumedAt < ?', [first, end]),
+
+    lastServings: () => select('entries', LAST_OF_EACH_TYPE),
+
+    transaction: (work) => database.withTransactionAsync(work),
+
+    async erase() {
+      await database.withTransactionAsync(() =>
+        database.execAsync(TABLES.map((table) => `DELETE FROM ${table}`).join(';')),
+      );
+      // The rows are gone and overwritten by now, so a full disk here must not report otherwise.
+      await database.execAsync('VACUUM').catch(() => {});
+    },
+  };
+}

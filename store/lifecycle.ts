@@ -1,0 +1,83 @@
+import { DEFAULT_GOAL } from '@/constants/defaults';
+import { PRESETS } from '@/constants/drinks';
+import { OpenError, type Repository, SINGLE_ROW } from '@/storage/repository';
+
+import { clockRead, statusChanged } from './appSlice';
+import { diaryClosed, put } from './changes';
+import { orToast, tick, type Write, writeAll } from './commit';
+import type { Thunk } from './createStore';
+import { recordsRead } from './recordsSlice';
+import { syncReminders } from './reminders';
+import { selectThisWeek, weeksForEstimates } from './selectors';
+import { readMissingWeeks } from './weeks';
+
+async function readDrinkTypes(repository: Repository) {
+  const stored = await repository.list('drinkTypes');
+  const unseeded = PRESETS.filter((preset) => !stored.some(({ id }) => id === preset.id));
+  await writeAll(
+    repository,
+    unseeded.map((preset) => put('drinkTypes', preset)),
+  );
+  return [...stored, ...unseeded];
+}
+
+const readDiary =
+  (repository: Repository): Thunk<Promise<void>> =>
+  async (dispatch, getState, { clock }) => {
+    dispatch(clockRead(clock.now()));
+    const drinkTypes = await readDrinkTypes(repository);
+    const [profile, goal, medicineTicks, feedbackEvents, lastServings] = await Promise.all([
+      repository.get('profile', SINGLE_ROW),
+      repository.get('goal', SINGLE_ROW),
+      repository.list('medicineTicks'),
+      repository.list('feedbackEvents'),
+      repository.lastServings(),
+      dispatch(readMissingWeeks(repository, weeksForEstimates(selectThisWeek(getState())))),
+    ]);
+    const records = { profile, drinkTypes, medicineTicks, feedbackEvents, lastServings };
+    dispatch(recordsRead({ ...records, goal: goal ?? DEFAULT_GOAL }));
+  };
+
+export const openDiary =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { withDatabase }) => {
+    dispatch(diaryClosed());
+    try {
+      await withDatabase((repository) => dispatch(readDiary(repository)));
+    } catch (error) {
+      dispatch(statusChanged(error instanceof OpenError ? error.problem : 'unreadable'));
+      return;
+    }
+    await dispatch(tick());
+    dispatch(statusChanged('ready'));
+    await dispatch(syncReminders());
+  };
+
+/** Keeps the clock and the reminders current until the returned function is called. */
+export const watchTime =
+  (): Thunk<() => void> =>
+  (dispatch, _getState, { clock }) =>
+    clock.watch((cause) => {
+      void dispatch(tick());
+      if (cause === 'foreground') void dispatch(syncReminders());
+    });
+
+export const deleteAllData = (): Write =>
+  orToast(async (dispatch, _getState, { withDatabase }) => {
+    try {
+      await withDatabase((repository) => repository.erase());
+    } catch {
+      return false;
+    }
+    await dispatch(openDiary());
+    return true;
+  });
+
+/** The way out when the database cannot be read. Only ever run after the user has confirmed it. */
+export const replaceUnreadableDiary =
+  (): Thunk<Promise<void>> =>
+  async (dispatch, _getState, { destroyDatabase }) => {
+    // If the file stays, opening it fails again and says so.
+    await destroyDatabase().catch(() => {});
+    await dispatch(openDiary());
+  };

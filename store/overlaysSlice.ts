@@ -1,0 +1,61 @@
+import { createSlice, nanoid, type PayloadAction } from '@reduxjs/toolkit';
+
+import type { DrinkEntry, Timestamp } from '@/types/model';
+import type { Draft } from '@/utils/servings';
+
+import { diaryClosed } from './changes';
+
+export interface Editing {
+  draft: Draft;
+  quantity: number;
+  /** Null means "now". */
+  consumedAt: Timestamp | null;
+  /** The entry as it is stored, or null for a new one. */
+  saved: DrinkEntry | null;
+}
+
+export interface Toast {
+  message: string;
+  isError?: boolean;
+  /** A new entry that Undo would delete. */
+  undoes?: DrinkEntry;
+}
+
+/** What is drawn over the screens. */
+interface Overlays {
+  /** Stays while the sheet slides away, with `isOpen` false. */
+  editor: (Editing & { key: string; isOpen: boolean }) | null;
+  toast: Toast | null;
+}
+
+const initialState: Overlays = { editor: null, toast: null };
+
+export const overlaysSlice = createSlice({
+  name: 'overlays',
+  initialState,
+  reducers: {
+    editorOpened: {
+      prepare: (editing: Editing) => ({ payload: { ...editing, key: nanoid(), isOpen: true } }),
+      reducer(state, { payload }: PayloadAction<Overlays['editor']>) {
+        state.editor = payload;
+        state.toast = null;
+      },
+    },
+    editorClosed(state) {
+      if (state.editor) state.editor.isOpen = false;
+    },
+    editorGone(state) {
+      state.editor = null;
+    },
+    toastShown(state, { payload }: PayloadAction<Toast>) {
+      state.toast = payload;
+    },
+    toastHidden(state) {
+      state.toast = null;
+    },
+  },
+  extraReducers: (builder) => builder.addCase(diaryClosed, () => initialState),
+});
+
+export const { editorOpened, editorClosed, editorGone, toastShown, toastHidden } =
+  overlaysSlice.actions;

@@ -1,0 +1,57 @@
+import { Mutex } from 'async-mutex';
+
+import type { Goal } from '@/types/model';
+import { reminderPlan } from '@/utils/reminderPlan';
+
+import { permissionRead } from './appSlice';
+import { put } from './changes';
+import { commit, orToast, type Write } from './commit';
+import type { Thunk } from './createStore';
+import { selectGoal } from './selectors';
+
+type ReminderSettings = Pick<Goal, 'remindersOn' | 'summaryWeekday' | 'summaryTime'>;
+
+// Scheduling takes several calls, and two runs must not interleave.
+const scheduling = new Mutex();
+
+/** Reads the permission, and makes the phone's schedule match the stored settings. */
+export const syncReminders =
+  (): Thunk<Promise<void>> =>
+  (dispatch, getState, { notifier }) =>
+    scheduling
+      .runExclusive(async () => {
+        const permission = await notifier.permission();
+        dispatch(permissionRead(permission));
+        await notifier.schedule(
+          permission === 'granted' ? reminderPlan(selectGoal(getState())) : [],
+        );
+      })
+      // It runs again on each return to the foreground.
+      .catch(() => {});
+
+const scheduleAndSave =
+  (settings: Partial<ReminderSettings>): Write =>
+  async (dispatch, getState, { notifier }) => {
+    if (settings.remindersOn) {
+      const permission = await notifier.askPermission();
+      dispatch(permissionRead(permission));
+      // A refusal is an answer, not a failure: the screen shows its hint.
+      if (permission !== 'granted') return true;
+    }
+    return scheduling.runExclusive(async () => {
+      await notifier.schedule(reminderPlan({ ...selectGoal(getState()), ...settings }));
+      return dispatch(commit((state) => [put('goal', { ...selectGoal(state), ...settings })]));
+    });
+  };
+
+export const changeReminders = (settings: Partial<ReminderSettings>): Write =>
+  orToast(async (dispatch) => {
+    const isSaved = await dispatch(scheduleAndSave(settings)).catch(() => false);
+    if (!isSaved) await dispatch(syncReminders());
+    return isSaved;
+  });
+
+export const watchReminderTaps =
+  (onTap: (id: string) => void): Thunk<() => void> =>
+  (_dispatch, _getState, { notifier }) =>
+    notifier.watchTaps(onTap);

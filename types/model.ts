@@ -1,0 +1,86 @@
+/** ISO 8601 with the UTC offset of the place where it was recorded. */
+export type Timestamp = string;
+/** A calendar date, `YYYY-MM-DD`. A week is named by its Monday. */
+export type Day = string;
+
+export type Sex = 'female' | 'male' | 'unspecified';
+export type DisplayUnit = 'standard' | 'grams';
+export type Category = 'beer' | 'cider' | 'wine' | 'spirits' | 'long drink';
+export type RuleId = 'medicine' | 'highBac' | 'binge' | 'goalOver' | 'goalNear' | 'praise';
+
+export interface Body {
+  sex: Sex;
+  weightKg: number | null;
+  ageYears: number | null;
+}
+
+export interface Profile extends Body {
+  disclaimerAcceptedAt: Timestamp;
+  displayUnit: DisplayUnit;
+  currency: string;
+}
+
+export interface DrinkType {
+  id: string;
+  name: string;
+  category: Category;
+  volumeMl: number;
+  abvPercent: number;
+  kcal: number | null;
+  defaultPrice: number | null;
+  isPreset: boolean;
+  isFavourite: boolean;
+  /** An edit takes precedence over how the drink was served before it. */
+  editedAt: Timestamp | null;
+  deletedAt: Timestamp | null;
+}
+
+/** One glass, can or bottle. `kcal` and `price` are for that one. */
+export interface Serving {
+  drinkTypeId: string | null;
+  nameSnapshot: string;
+  volumeMl: number;
+  abvPercent: number;
+  kcal: number | null;
+  price: number | null;
+}
+
+export interface DrinkEntry extends Serving {
+  id: string;
+  quantity: number;
+  consumedAt: Timestamp;
+  createdAt: Timestamp;
+}
+
+export interface Goal {
+  weeklyMaxStandard: number | null;
+  /** Praise is given only for a week that ended with this maximum in force. */
+  weeklyMaxSetAt: Timestamp | null;
+  alcoholFreeDaysTarget: number | null;
+  remindersOn: boolean;
+  /** 1 is Monday and 7 is Sunday. */
+  summaryWeekday: number;
+  /** `HH:mm` */
+  summaryTime: string;
+}
+
+export interface MedicineItem {
+  id: string;
+  group: string;
+  examples: string[];
+  interaction: string;
+  severity: 'caution' | 'avoid';
+}
+
+export interface MedicineTick {
+  medicineId: string;
+  tickedAt: Timestamp;
+}
+
+export interface FeedbackEvent {
+  id: string;
+  ruleId: RuleId;
+  shownAt: Timestamp;
+  /** Closed by the user, or because its cause passed. */
+  dismissed: boolean;
+}
