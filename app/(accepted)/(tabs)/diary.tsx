@@ -1,0 +1,1 @@
+export { DiaryWeek as default } from '@/components/diary/DiaryWeek';

@@ -1,0 +1,10 @@
+import { Explanation } from '@/components/estimate/Explanation';
+import { StackPage } from '@/components/navigation/Page';
+
+export default function Estimate() {
+  return (
+    <StackPage title="How this is estimated">
+      <Explanation />
+    </StackPage>
+  );
+}

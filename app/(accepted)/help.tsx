@@ -1,0 +1,10 @@
+import { StackPage } from '@/components/navigation/Page';
+import { Help } from '@/components/settings/Help';
+
+export default function HelpScreen() {
+  return (
+    <StackPage title="Help">
+      <Help />
+    </StackPage>
+  );
+}

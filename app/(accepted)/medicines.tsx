@@ -1,0 +1,10 @@
+import { StackPage } from '@/components/navigation/Page';
+import { MedicineList } from '@/components/settings/MedicineList';
+
+export default function Medicines() {
+  return (
+    <StackPage title="Medicines">
+      <MedicineList />
+    </StackPage>
+  );
+}

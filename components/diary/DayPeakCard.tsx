@@ -1,0 +1,47 @@
+import { BacChart } from '@/components/estimate/BacChart';
+import { BacFigure, UpperLine } from '@/components/estimate/BacFigure';
+import { Card } from '@/components/ui/Card';
+import { Column } from '@/components/ui/layout';
+import { Words } from '@/components/ui/Words';
+import { bacAt, levelAfter } from '@/estimates/bac';
+import { dayCurve } from '@/estimates/curve';
+import { sessionsOf, type Step } from '@/estimates/sessions';
+import { formatBac, formatUpperBac } from '@/estimates/wording';
+import { useAppSelector } from '@/store/hooks';
+import { selectNow, selectProfile } from '@/store/selectors';
+import type { Day, DrinkEntry } from '@/types/model';
+import { zoneShiftOf } from '@/utils/calendar';
+import { formatLoggedClock } from '@/utils/formatTime';
+
+const clockOf = ({ entry }: Step) => formatLoggedClock(entry.consumedAt);
+
+/** `entries` must reach past the day on both sides, since a session can. */
+export function DayPeakCard({ day, entries }: { day: Day; entries: DrinkEntry[] }) {
+  const now = useAppSelector(selectNow);
+  const sessions = sessionsOf(entries, useAppSelector(selectProfile), now);
+  const shown = dayCurve(sessions, day, now);
+  if (!shown) return null;
+
+  const { curve, peak, laterPeak } = shown;
+  const { perMille, upperPerMille } = bacAt(sessions, peak.at);
+  const later = laterPeak
+    ? `, then ${formatBac(levelAfter(laterPeak))} at ${clockOf(laterPeak)} the next day`
+    : '';
+  const when = `At ${clockOf(peak)}${later}`;
+  const upper = `Could have been ${formatUpperBac(upperPerMille)} at ${clockOf(peak)}`;
+  return (
+    <Card>
+      <Column gap="none">
+        <BacFigure label="Peak blood alcohol" perMille={perMille} testID="peak-bac" />
+        <Words>{when}</Words>
+      </Column>
+      <BacChart
+        curve={curve}
+        now={now}
+        clockShift={zoneShiftOf(peak.entry.consumedAt)}
+        summary={`Blood alcohol curve. Peak ${formatBac(perMille)}. ${when}. ${upper}`}
+      />
+      <UpperLine>{upper}</UpperLine>
+    </Card>
+  );
+}

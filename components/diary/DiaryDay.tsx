@@ -1,0 +1,95 @@
+import { router } from 'expo-router';
+import { memo, useMemo } from 'react';
+import { FlatList } from 'react-native';
+
+import { scrollProps, StackPage } from '@/components/navigation/Page';
+import { Button } from '@/components/ui/Button';
+import { EmptyState, Unread } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/layout';
+import { cellsOf, ListCell, listProps } from '@/components/ui/ListCell';
+import { Caption } from '@/components/ui/Words';
+import { useHeavyParts } from '@/components/useHeavyParts';
+import { space } from '@/constants/theme';
+import { orToast } from '@/store/commit';
+import { deleteEntry } from '@/store/entries';
+import { useAppDispatch, useAppSelector, useWeeks } from '@/store/hooks';
+import { selectNow, selectToday, weeksForEstimates } from '@/store/selectors';
+import type { Day, DrinkEntry } from '@/types/model';
+import { dayAt, entriesOnDays, newestFirst, weekOf } from '@/utils/calendar';
+import { formatDayInFull } from '@/utils/formatTime';
+import { earliestLoggable } from '@/utils/forms';
+
+import { DayPeakCard } from './DayPeakCard';
+import { EntryRow } from './EntryRow';
+import { TotalsCard } from './TotalsCard';
+import { useConfirmDeletion } from './useConfirmDeletion';
+
+const DeletableRow = memo(function DeletableRow({ entry, day }: { entry: DrinkEntry; day: Day }) {
+  const dispatch = useAppDispatch();
+  const confirmDeletion = useConfirmDeletion();
+  const parts = useHeavyParts();
+  const row = <EntryRow entry={entry} listDay={day} />;
+  async function askAndDelete() {
+    if (await confirmDeletion(entry)) await dispatch(orToast(deleteEntry(entry)));
+  }
+  return parts ? <parts.SwipeToDelete onDelete={askAndDelete}>{row}</parts.SwipeToDelete> : row;
+});
+
+function DayEntries({ day, around }: { day: Day; around: DrinkEntry[] }) {
+  const entries = useMemo(() => newestFirst(entriesOnDays(around, day)), [around, day]);
+  if (entries.length === 0) {
+    return (
+      <EmptyState
+        icon="book-outline"
+        title="Nothing logged on this day."
+        hint="Its drinks would be listed here."
+      />
+    );
+  }
+  return (
+    <FlatList
+      {...scrollProps(space.lg)}
+      {...listProps}
+      // Only these fit under the chart, and each brings its own gesture.
+      initialNumToRender={4}
+      data={cellsOf('Drinks', entries)}
+      ListHeaderComponent={
+        <Column gap="md">
+          <DayPeakCard day={day} entries={around} />
+          <TotalsCard entries={entries} />
+        </Column>
+      }
+      renderItem={({ item: { item, heading, isLast } }) => (
+        <ListCell heading={heading} isLast={isLast}>
+          <DeletableRow entry={item} day={day} />
+        </ListCell>
+      )}
+    />
+  );
+}
+
+function AddToDay({ day }: { day: Day }) {
+  const today = useAppSelector(selectToday);
+  const firstDay = useAppSelector((state) => dayAt(earliestLoggable(selectNow(state))));
+  if (day < firstDay || day > today) {
+    return <Caption isCentred>Drinks can be added for today and up to 1 year back.</Caption>;
+  }
+  return (
+    <Button
+      label="Add a drink to this day"
+      icon="add"
+      onPress={() => router.push({ pathname: '/add-drink', params: { date: day } })}
+    />
+  );
+}
+
+export function DiaryDay({ day }: { day: Day }) {
+  const weeks = useWeeks(useMemo(() => weeksForEstimates(weekOf(day)), [day]));
+  return (
+    <StackPage title={formatDayInFull(day)} isList footer={<AddToDay day={day} />}>
+      <Column fills>
+        {weeks.entries ? <DayEntries day={day} around={weeks.entries} /> : <Unread {...weeks} />}
+      </Column>
+    </StackPage>
+  );
+}

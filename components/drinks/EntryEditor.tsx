@@ -1,0 +1,98 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useCallback } from 'react';
+import { useForm } from 'react-hook-form';
+
+import { useConfirmDeletion } from '@/components/diary/useConfirmDeletion';
+import { goBack } from '@/components/navigation/goBack';
+import { Button } from '@/components/ui/Button';
+import { DISCARD_CHANGES, useConfirm } from '@/components/ui/Confirm';
+import { SaveFailure } from '@/components/ui/Notice';
+import { useSaving } from '@/components/ui/useSaving';
+import { useHeavyParts } from '@/components/useHeavyParts';
+import { exactTime } from '@/store/commit';
+import { deleteEntry, saveEntry } from '@/store/entries';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { type Editing, editorClosed, editorGone } from '@/store/overlaysSlice';
+import { selectCurrency } from '@/store/selectors';
+import { fieldText, priceText } from '@/utils/formatNumber';
+import { type EntryFields, entryForm, type EntryValues } from '@/utils/forms';
+
+import { EntryInputs } from './EntryInputs';
+import { EntryPreview } from './EntryPreview';
+import { useSizeCheck } from './useSizeCheck';
+
+const SHEET_HEIGHT = { new: 620, saved: 684 };
+
+export function EntryEditor({ editing, isOpen }: { editing: Editing; isOpen: boolean }) {
+  const { draft, saved } = editing;
+  const dispatch = useAppDispatch();
+  const parts = useHeavyParts();
+  const currency = useAppSelector(selectCurrency);
+  const confirm = useConfirm();
+  const confirmDeletion = useConfirmDeletion();
+  const isSizeRight = useSizeCheck();
+  const { save, hasFailed } = useSaving();
+
+  const { control, handleSubmit, formState } = useForm<EntryFields, unknown, EntryValues>({
+    defaultValues: {
+      volumeMl: fieldText(draft.volumeMl),
+      abvPercent: fieldText(draft.abvPercent),
+      price: priceText(draft.price),
+      quantity: fieldText(editing.quantity),
+      consumedAt: editing.consumedAt,
+    },
+    resolver: (...args) =>
+      valibotResolver(entryForm(currency, dispatch(exactTime()), saved?.consumedAt ?? null))(
+        ...args,
+      ),
+  });
+  const { isDirty, isSubmitting } = formState;
+
+  const submit = handleSubmit(async (values) => {
+    if (!(await isSizeRight(values)) || !(await save(saveEntry(draft, values)))) return;
+    dispatch(editorClosed());
+    if (!saved) goBack();
+  });
+
+  async function askAndDelete() {
+    if (saved && (await confirmDeletion(saved)) && (await save(deleteEntry(saved)))) {
+      dispatch(editorClosed());
+    }
+  }
+
+  const requestClose = useCallback(async () => {
+    if (isSubmitting) return;
+    if (!isDirty || (await confirm(DISCARD_CHANGES))) dispatch(editorClosed());
+  }, [confirm, dispatch, isDirty, isSubmitting]);
+  const onGone = useCallback(() => dispatch(editorGone()), [dispatch]);
+
+  return (
+    parts && (
+      <parts.Sheet
+        title={draft.nameSnapshot}
+        preferredHeight={saved ? SHEET_HEIGHT.saved : SHEET_HEIGHT.new}
+        isOpen={isOpen}
+        canDragAway={!isDirty}
+        onRequestClose={requestClose}
+        onGone={onGone}
+        footer={
+          <>
+            <SaveFailure isShown={hasFailed} />
+            <Button testID="save-entry" label="Save" onPress={() => isSubmitting || submit()} />
+          </>
+        }
+      >
+        <EntryInputs control={control} draft={draft} savedTime={saved?.consumedAt ?? null} />
+        <EntryPreview control={control} draft={draft} savedTime={saved?.consumedAt ?? null} />
+        {saved && (
+          <Button
+            label="Delete entry"
+            look="destructive"
+            icon="trash-outline"
+            onPress={askAndDelete}
+          />
+        )}
+      </parts.Sheet>
+    )
+  );
+}

@@ -1,0 +1,74 @@
+import { memo, useMemo } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as v from 'valibot';
+
+import { Tinted } from '@/components/ui/Notice';
+import { Caption, Words } from '@/components/ui/Words';
+import { NOT_FOR_DRIVING } from '@/constants/wording';
+import { isOffScale } from '@/estimates/bac';
+import { outcomeOf } from '@/estimates/preview';
+import { totalsOf } from '@/estimates/totals';
+import { amountFigure, formatAmount, formatBac, formatKcal, unitName } from '@/estimates/wording';
+import { useAppSelector, useWeeks } from '@/store/hooks';
+import { selectNow, selectProfile, selectToday, weeksForEstimates } from '@/store/selectors';
+import type { DrinkEntry } from '@/types/model';
+import { dayOf, weekOf } from '@/utils/calendar';
+import { formatZeroTime } from '@/utils/formatTime';
+import { entryForm } from '@/utils/forms';
+import { entryFrom } from '@/utils/servings';
+
+import type { EntryFormProps } from './EntryInputs';
+
+function Figures({ entry }: { entry: DrinkEntry }) {
+  const profile = useAppSelector(selectProfile);
+  const now = useAppSelector(selectNow);
+  const today = useAppSelector(selectToday);
+  const week = weekOf(dayOf(entry.consumedAt));
+  const { entries } = useWeeks(useMemo(() => weeksForEstimates(week), [week]));
+
+  const { grams, kcal } = totalsOf([entry]);
+  const amounts = [
+    formatAmount(grams, 'grams'),
+    profile.displayUnit === 'standard' &&
+      `${amountFigure(grams, 'standard')} ${unitName('standard')}`,
+    kcal.value !== null && formatKcal(kcal),
+  ];
+  const outcome = entries && outcomeOf(entry, entries, profile, now);
+  return (
+    <>
+      <Words variant="strong" tone="data">
+        {amounts.filter(Boolean).join(' · ')}
+      </Words>
+      {outcome && (
+        <Words variant="caption">
+          {outcome.isRunning ? 'Blood alcohol would be ' : 'Blood alcohol peaked at '}
+          <Words variant="captionStrong">{formatBac(outcome.perMille)}</Words>
+          {!isOffScale(outcome.perMille) && `, zero at ${formatZeroTime(outcome.zeroAt, today)}`}
+        </Words>
+      )}
+      <Caption>{NOT_FOR_DRIVING}</Caption>
+    </>
+  );
+}
+
+/** What saving the form as it stands would lead to. */
+export const EntryPreview = memo(function EntryPreview({
+  control,
+  draft,
+  savedTime,
+}: EntryFormProps) {
+  const { currency } = useAppSelector(selectProfile);
+  const now = useAppSelector(selectNow);
+  const fields = useWatch({ control });
+  // The price plays no part in these figures, so a half-typed one must not blank them.
+  const typed = v.safeParse(entryForm(currency, now, savedTime), { ...fields, price: '' });
+  return (
+    <Tinted tone="data" testID="entry-preview">
+      {typed.success ? (
+        <Figures entry={entryFrom(draft, typed.output, now)} />
+      ) : (
+        <Caption>The figures appear when the fields above are in range.</Caption>
+      )}
+    </Tinted>
+  );
+});

@@ -1,0 +1,126 @@
+import { useIsFocused } from 'expo-router';
+import type { PropsWithChildren, ReactNode } from 'react';
+import {
+  KeyboardAvoidingView,
+  Platform,
+  ScrollView,
+  type ScrollViewProps,
+  StyleSheet,
+  View,
+} from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { outOfReach } from '@/components/ui/accessibility';
+import { IconButton } from '@/components/ui/Button';
+import { Column, Divider, layout, Line } from '@/components/ui/layout';
+import { usePalette } from '@/components/ui/palette';
+import { Words } from '@/components/ui/Words';
+import { size, space } from '@/constants/theme';
+
+import { goBack } from './goBack';
+import { useTabBarClearance } from './TabBar';
+
+/** The ground of every screen: clear of the status bar, and out of reach while another is in front. */
+export function Page({ children }: PropsWithChildren) {
+  const backgroundColor = usePalette().page;
+  const paddingTop = useSafeAreaInsets().top;
+  const isFocused = useIsFocused();
+  return (
+    <View {...outOfReach(!isFocused)} style={[layout.fill, { backgroundColor, paddingTop }]}>
+      {children}
+    </View>
+  );
+}
+
+/** What a scroll view or list needs to be a page's content. */
+export const scrollProps = (paddingBottom: number, paddingTop = space.md): ScrollViewProps => ({
+  keyboardShouldPersistTaps: 'handled',
+  // Lets the keyboard scroll a page that has no control on it.
+  ...Platform.select({ web: { tabIndex: 0 as const } }),
+  contentContainerStyle: [layout.column, styles.content, { paddingTop, paddingBottom }],
+});
+
+interface TitleProps {
+  title: string;
+  action?: ReactNode;
+}
+
+/** As tall as its action would be, so that nothing moves when one appears. */
+export const TabTitle = ({ title, action }: TitleProps) => (
+  <Line wraps isSpread style={styles.title}>
+    <Words variant="title" level={1}>
+      {title}
+    </Words>
+    {action}
+  </Line>
+);
+
+export function TabPage({ children, ...titleProps }: PropsWithChildren<TitleProps>) {
+  const clearance = useTabBarClearance();
+  return (
+    <Page>
+      <ScrollView {...scrollProps(clearance + space.md)}>
+        <Column gap="md">
+          <TabTitle {...titleProps} />
+          {children}
+        </Column>
+      </ScrollView>
+    </Page>
+  );
+}
+
+export function ScrollingContent({ children }: PropsWithChildren) {
+  const { bottom } = useSafeAreaInsets();
+  return (
+    <ScrollView {...scrollProps(bottom + space.lg)}>
+      <Column gap="md">{children}</Column>
+    </ScrollView>
+  );
+}
+
+/** Keeps its footer in reach of the thumb, above the keyboard. Android pans the window instead. */
+export function WithFooter({ footer, children }: PropsWithChildren<{ footer?: ReactNode }>) {
+  const paddingBottom = useSafeAreaInsets().bottom + space.md;
+  return (
+    <KeyboardAvoidingView behavior={Platform.select({ ios: 'padding' })} style={layout.fill}>
+      {children}
+      {footer && (
+        <>
+          <Divider />
+          <Column style={[layout.column, styles.footer, { paddingBottom }]}>{footer}</Column>
+        </>
+      )}
+    </KeyboardAvoidingView>
+  );
+}
+
+interface StackPageProps extends PropsWithChildren {
+  title: string;
+  footer?: ReactNode;
+  /** Its content is a list that does its own scrolling. */
+  isList?: boolean;
+}
+
+export function StackPage({ title, footer, isList, children }: StackPageProps) {
+  return (
+    <Page>
+      <WithFooter footer={footer}>
+        <Line gap="xs" style={[layout.column, styles.header]}>
+          <IconButton icon="chevron-back" label="Back" tone="text" onPress={goBack} />
+          <Words variant="subheading" level={1}>
+            {title}
+          </Words>
+        </Line>
+        <Divider />
+        {isList ? children : <ScrollingContent>{children}</ScrollingContent>}
+      </WithFooter>
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { paddingHorizontal: space.md },
+  title: { minHeight: size.control, marginVertical: -space.sm },
+  header: { minHeight: size.bar, paddingHorizontal: space.xs },
+  footer: { paddingHorizontal: space.md, paddingTop: space.sm + space.xs },
+});

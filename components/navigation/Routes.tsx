@@ -1,0 +1,65 @@
+import { router, Stack } from 'expo-router';
+import { hide as hideSplash } from 'expo-splash-screen';
+import { memo, useEffect } from 'react';
+import { View } from 'react-native';
+
+import { EntryEditorHost } from '@/components/drinks/EntryEditorHost';
+import { outOfReach } from '@/components/ui/accessibility';
+import { layout } from '@/components/ui/layout';
+import { loadHeavyParts } from '@/components/useHeavyParts';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { watchTime } from '@/store/lifecycle';
+import { watchReminderTaps } from '@/store/reminders';
+import { selectHasAccepted } from '@/store/selectors';
+import { SUMMARY_ID } from '@/utils/reminderPlan';
+
+import { ToastHost } from './ToastHost';
+
+const Screens = memo(function Screens() {
+  const hasAccepted = useAppSelector(selectHasAccepted);
+  return (
+    <Stack screenOptions={{ headerShown: false }}>
+      {/* Every other route is inside this group, so no link gets past the disclaimer. */}
+      <Stack.Protected guard={hasAccepted}>
+        <Stack.Screen name="(accepted)" />
+      </Stack.Protected>
+      <Stack.Protected guard={!hasAccepted}>
+        <Stack.Screen name="onboarding" />
+      </Stack.Protected>
+    </Stack>
+  );
+});
+
+/** The app once its diary is open. */
+export function Routes() {
+  const dispatch = useAppDispatch();
+  const isEditing = useAppSelector((state) => state.overlays.editor?.isOpen ?? false);
+
+  useEffect(() => dispatch(watchTime()), [dispatch]);
+  useEffect(() => {
+    hideSplash();
+    // Once the first screen is drawn. A failure shows where the parts are needed.
+    const timer = setTimeout(() => loadHeavyParts().catch(() => {}));
+    return () => clearTimeout(timer);
+  }, []);
+
+  return (
+    <View role="main" style={layout.fill}>
+      <View {...outOfReach(isEditing)} style={layout.fill}>
+        <Screens />
+      </View>
+      <EntryEditorHost />
+      <ToastHost />
+    </View>
+  );
+}
+
+/** The screens behind the disclaimer. */
+export function AcceptedStack() {
+  const dispatch = useAppDispatch();
+  useEffect(
+    () => dispatch(watchReminderTaps((id) => router.navigate(id === SUMMARY_ID ? '/stats' : '/'))),
+    [dispatch],
+  );
+  return <Stack screenOptions={{ headerShown: false }} />;
+}

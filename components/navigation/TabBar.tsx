@@ -1,0 +1,75 @@
+import { BlurView } from 'expo-blur';
+import type { BottomTabBarProps } from 'expo-router/js-tabs';
+import { Platform, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { Icon } from '@/components/ui/Icon';
+import { layout } from '@/components/ui/layout';
+import { usePalette } from '@/components/ui/palette';
+import { Tap } from '@/components/ui/Tap';
+import { Words } from '@/components/ui/Words';
+import { corner, floatingShadow, size, space } from '@/constants/theme';
+
+const TABS = [
+  { route: 'index', label: 'Today', icon: 'today' },
+  { route: 'diary', label: 'Diary', icon: 'book' },
+  { route: 'stats', label: 'Stats', icon: 'stats-chart' },
+  { route: 'settings', label: 'Settings', icon: 'settings' },
+] as const;
+
+/** How much of the bottom of the screen the bar covers. */
+export const useTabBarClearance = () => useSafeAreaInsets().bottom + space.sm + size.bar;
+
+export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
+  const { sheet, border } = usePalette();
+  const isBlurred = Platform.OS === 'ios';
+  const current = state.routes[state.index]?.name;
+  return (
+    <View style={[styles.strip, layout.seeThrough, { bottom: insets.bottom + space.sm }]}>
+      <View
+        role="tablist"
+        style={[
+          layout.line,
+          styles.pill,
+          { borderColor: border },
+          !isBlurred && { backgroundColor: sheet },
+        ]}
+      >
+        {isBlurred && <BlurView tint="systemChromeMaterial" intensity={100} style={styles.blur} />}
+        {TABS.map(({ route, label, icon }) => {
+          const isCurrent = route === current;
+          const tone = isCurrent ? 'accent' : 'muted';
+          return (
+            <Tap
+              key={route}
+              role="tab"
+              aria-selected={isCurrent}
+              repeats
+              onPress={() => navigation.navigate(route)}
+              style={[layout.fill, layout.centred, styles.tab]}
+            >
+              <Icon name={isCurrent ? icon : `${icon}-outline`} tone={tone} />
+              <Words variant="tab" tone={tone} maxFontSizeMultiplier={1.3}>
+                {label}
+              </Words>
+            </Tap>
+          );
+        })}
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { position: 'absolute', left: space.xl, right: space.xl, alignItems: 'center' },
+  pill: {
+    width: '100%',
+    maxWidth: size.column - 2 * space.xl,
+    height: size.bar,
+    borderRadius: corner.round,
+    borderWidth: 1,
+    boxShadow: floatingShadow,
+  },
+  blur: { position: 'absolute', inset: 0, borderRadius: size.bar / 2, overflow: 'hidden' },
+  tab: { alignSelf: 'stretch', gap: 2 },
+});

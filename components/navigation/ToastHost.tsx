@@ -1,0 +1,75 @@
+import { useEffect } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { useAnnouncement } from '@/components/ui/accessibility';
+import { Icon } from '@/components/ui/Icon';
+import { layout, Line } from '@/components/ui/layout';
+import { usePalette } from '@/components/ui/palette';
+import { Tap } from '@/components/ui/Tap';
+import { Words } from '@/components/ui/Words';
+import { corner, floatingShadow, size, space } from '@/constants/theme';
+import { undoEntry } from '@/store/entries';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { type Toast, toastHidden } from '@/store/overlaysSlice';
+
+import { useTabBarClearance } from './TabBar';
+
+const PLAIN_MS = 4000;
+const WITH_UNDO_MS = 8000;
+
+function ToastBar({ toast }: { toast: Toast }) {
+  const { message, isError, undoes } = toast;
+  const dispatch = useAppDispatch();
+  const palette = usePalette();
+  const announced = useAnnouncement(message);
+  // Above the tab bar and Today's row of drinks, so that it never takes a tap meant for them.
+  const bottom = useTabBarClearance() + size.bar + space.md;
+
+  useEffect(() => {
+    const timer = setTimeout(() => dispatch(toastHidden()), toast.undoes ? WITH_UNDO_MS : PLAIN_MS);
+    return () => clearTimeout(timer);
+  }, [dispatch, toast]);
+
+  return (
+    <View style={[styles.place, layout.seeThrough, { bottom }]}>
+      <Line
+        style={[
+          styles.bar,
+          !undoes && layout.untouchable,
+          { backgroundColor: isError ? palette.danger : palette.text },
+        ]}
+      >
+        <Icon name={isError ? 'alert-circle' : 'checkmark-circle'} tone="page" size={20} />
+        <Words variant="captionStrong" tone="page" style={styles.message} {...announced}>
+          {message}
+        </Words>
+        {undoes && (
+          <Tap style={styles.undo} onPress={() => dispatch(undoEntry(undoes))}>
+            <Words variant="strong" tone="page">
+              Undo
+            </Words>
+          </Tap>
+        )}
+      </Line>
+    </View>
+  );
+}
+
+export function ToastHost() {
+  const toast = useAppSelector((state) => state.overlays.toast);
+  return toast && <ToastBar key={toast.undoes?.id ?? toast.message} toast={toast} />;
+}
+
+const styles = StyleSheet.create({
+  place: { position: 'absolute', left: space.md, right: space.md, alignItems: 'center' },
+  bar: {
+    width: '100%',
+    maxWidth: size.column - 2 * space.md,
+    minHeight: size.control,
+    paddingLeft: space.md,
+    borderRadius: corner.control,
+    boxShadow: floatingShadow,
+  },
+  message: { flex: 1, paddingVertical: space.sm, paddingRight: space.sm },
+  undo: { paddingHorizontal: space.md },
+});

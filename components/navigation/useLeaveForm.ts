@@ -1,0 +1,23 @@
+import { useNavigation } from 'expo-router';
+import { usePreventRemove } from 'expo-router/react-navigation';
+import { useEffect, useState } from 'react';
+
+import { DISCARD_CHANGES, useConfirm } from '@/components/ui/Confirm';
+
+import { goBack } from './goBack';
+
+/** Asks before a screen is left with unsaved changes. The result leaves it without asking. */
+export function useLeaveForm(isDirty: boolean): () => void {
+  const navigation = useNavigation();
+  const confirm = useConfirm();
+  const [isDone, setIsDone] = useState(false);
+
+  usePreventRemove(isDirty && !isDone, async ({ data }) => {
+    if (await confirm(DISCARD_CHANGES)) navigation.dispatch(data.action);
+  });
+  useEffect(() => {
+    if (isDone) goBack();
+  }, [isDone]);
+
+  return () => setIsDone(true);
+}

@@ -1,0 +1,127 @@
+import { type PropsWithChildren, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { Page, ScrollingContent, WithFooter } from '@/components/navigation/Page';
+import { BodyFields, useProfileForm } from '@/components/settings/BodyFields';
+import { Button } from '@/components/ui/Button';
+import { Dots } from '@/components/ui/Dots';
+import { IconCircle, type IconName } from '@/components/ui/Icon';
+import { Column, layout } from '@/components/ui/layout';
+import { ErrorText, SaveFailure } from '@/components/ui/Notice';
+import { CheckRow } from '@/components/ui/Toggle';
+import { useSaving } from '@/components/ui/useSaving';
+import { Words } from '@/components/ui/Words';
+import { size, space } from '@/constants/theme';
+import { APP_NAME } from '@/constants/wording';
+import { finishOnboarding } from '@/store/settings';
+
+import { Disclaimer } from './Disclaimer';
+
+const STEP_COUNT = 2;
+
+interface StepProps extends PropsWithChildren {
+  number: number;
+  icon: IconName;
+  title: string;
+  intro: string;
+  footer: ReactNode;
+}
+
+function Step({ number, icon, title, intro, footer, children }: StepProps) {
+  return (
+    <WithFooter footer={footer}>
+      <ScrollingContent>
+        <Column gap="md" style={[layout.centred, styles.head]}>
+          <View accessible role="img" aria-label={`Step ${number} of ${STEP_COUNT}`}>
+            <Dots filled={number} count={STEP_COUNT} tone="accent" />
+          </View>
+          <IconCircle name={icon} size={72} />
+          <Column gap="xs">
+            <Words variant="title" level={1} isCentred>
+              {title}
+            </Words>
+            <Words tone="muted" isCentred>
+              {intro}
+            </Words>
+          </Column>
+        </Column>
+        {children}
+      </ScrollingContent>
+    </WithFooter>
+  );
+}
+
+function DisclaimerStep({ onAccept }: { onAccept(): void }) {
+  const [isAdult, setIsAdult] = useState(false);
+  const [hasTried, setHasTried] = useState(false);
+  return (
+    <Step
+      number={1}
+      icon="wine-outline"
+      title={APP_NAME}
+      intro="A drinking diary for adults. Please read this before you start."
+      footer={
+        <>
+          <CheckRow
+            testID="confirm-adult"
+            title="I am 18 or older"
+            isOn={isAdult}
+            onChange={setIsAdult}
+            style={styles.adult}
+          />
+          <ErrorText
+            message={
+              hasTried && !isAdult ? 'Confirm that you are 18 or older to continue.' : undefined
+            }
+          />
+          <Button
+            testID="accept-disclaimer"
+            label="I understand and accept"
+            onPress={() => (isAdult ? onAccept() : setHasTried(true))}
+          />
+        </>
+      }
+    >
+      <Disclaimer />
+    </Step>
+  );
+}
+
+function ProfileStep() {
+  const { control, handleSubmit, formState } = useProfileForm();
+  const { save, hasFailed } = useSaving();
+  return (
+    <Step
+      number={2}
+      icon="person-outline"
+      title="About you"
+      intro="All optional. Watch the figures below change as you add details."
+      footer={
+        <>
+          <SaveFailure isShown={hasFailed} />
+          <Button
+            testID="finish-onboarding"
+            label={formState.isDirty ? 'Save and start' : 'Skip for now'}
+            onPress={handleSubmit((values) => save(finishOnboarding(values)))}
+          />
+        </>
+      }
+    >
+      <BodyFields control={control} />
+    </Step>
+  );
+}
+
+export function Onboarding() {
+  const [hasAccepted, setHasAccepted] = useState(false);
+  return (
+    <Page>
+      {hasAccepted ? <ProfileStep /> : <DisclaimerStep onAccept={() => setHasAccepted(true)} />}
+    </Page>
+  );
+}
+
+const styles = StyleSheet.create({
+  head: { paddingVertical: space.sm },
+  adult: { paddingHorizontal: space.xs, minHeight: size.target, paddingVertical: 0 },
+});

@@ -1,0 +1,78 @@
+import { valibotResolver } from '@hookform/resolvers/valibot';
+import { useForm } from 'react-hook-form';
+
+import { useLeaveForm } from '@/components/navigation/useLeaveForm';
+import { Button } from '@/components/ui/Button';
+import { Card } from '@/components/ui/Card';
+import { NumberField } from '@/components/ui/Field';
+import { Notice, SaveFailure } from '@/components/ui/Notice';
+import { useSaving } from '@/components/ui/useSaving';
+import { limits } from '@/constants/limits';
+import { SEE_A_DOCTOR } from '@/constants/wording';
+import { STANDARD_DRINK_GRAMS } from '@/estimates/amounts';
+import { useAppDispatch, useAppSelector } from '@/store/hooks';
+import { toastShown } from '@/store/overlaysSlice';
+import { selectGoal, selectRisk } from '@/store/selectors';
+import { saveGoal } from '@/store/settings';
+import { fieldText } from '@/utils/formatNumber';
+import { goalForm, type GoalValues } from '@/utils/forms';
+
+const NO_GOAL: GoalValues = { weeklyMaxStandard: null, alcoholFreeDaysTarget: null };
+
+const fieldsOf = (goal: GoalValues) => ({
+  weeklyMaxStandard: fieldText(goal.weeklyMaxStandard),
+  alcoholFreeDaysTarget: fieldText(goal.alcoholFreeDaysTarget),
+});
+
+const isSet = (goal: GoalValues) =>
+  goal.weeklyMaxStandard !== null || goal.alcoholFreeDaysTarget !== null;
+
+export function GoalForm() {
+  const dispatch = useAppDispatch();
+  const goal = useAppSelector(selectGoal);
+  const isHighRisk = useAppSelector((state) => selectRisk(state).level === 'high');
+  const { save, hasFailed } = useSaving();
+  const { control, handleSubmit, reset, formState } = useForm({
+    resolver: valibotResolver(goalForm),
+    defaultValues: fieldsOf(goal),
+  });
+  useLeaveForm(formState.isDirty);
+
+  async function store(values: GoalValues) {
+    if (!(await save(saveGoal(values)))) return;
+    reset(fieldsOf(values));
+    dispatch(toastShown({ message: isSet(values) ? 'Goal saved' : 'Goal cleared' }));
+  }
+
+  return (
+    <>
+      {isHighRisk && (
+        <Notice
+          tone="caution"
+          icon="warning-outline"
+          title="Before you cut down"
+          text={SEE_A_DOCTOR}
+        />
+      )}
+      <Card label="Your goal">
+        <NumberField
+          control={control}
+          name="weeklyMaxStandard"
+          limit={limits.weeklyMax}
+          hint={`In standard drinks of ${STANDARD_DRINK_GRAMS} g. The count starts again each Monday.`}
+        />
+        <NumberField
+          control={control}
+          name="alcoholFreeDaysTarget"
+          limit={limits.freeDays}
+          hint="Each week. Optional."
+        />
+        <SaveFailure isShown={hasFailed} />
+        <Button label="Save goal" onPress={handleSubmit(store)} />
+        {isSet(goal) && (
+          <Button label="Clear goal" look="secondary" onPress={() => store(NO_GOAL)} />
+        )}
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { router } from 'expo-router';
+
+import { FirstAid } from '@/components/estimate/FirstAid';
+import { Card } from '@/components/ui/Card';
+import { Row, RowGroup } from '@/components/ui/Row';
+import { Words } from '@/components/ui/Words';
+import { ONLY_ON_THIS_DEVICE } from '@/constants/wording';
+import { STANDARD_DRINK_GRAMS } from '@/estimates/amounts';
+
+export function Help() {
+  return (
+    <>
+      <RowGroup>
+        <Row
+          icon="calculator-outline"
+          title="How this is estimated"
+          detail={`The formula with your numbers. A standard drink is ${STANDARD_DRINK_GRAMS} g of alcohol.`}
+          onPress={() => router.push('/estimate')}
+        />
+      </RowGroup>
+      <FirstAid />
+      <Card label="Your data">
+        <Words>{ONLY_ON_THIS_DEVICE}</Words>
+      </Card>
+      <Card label="Data credits">
+        <Words variant="caption">
+          The energy in the ready-made drinks is worked out from Fineli (Finnish Institute for
+          Health and Welfare, THL, licensed CC BY 4.0), the USDA National Nutrient Database for
+          Standard Reference, and the NHS. Sizes and strengths are typical values, so check the
+          label.
+        </Words>
+        <Words variant="caption">
+          The risk bands follow Finnish guidance. The medicine list draws on the NIAAA, the NHS and
+          other public sources.
+        </Words>
+      </Card>
+    </>
+  );
+}

@@ -1,0 +1,66 @@
+import { useMemo, useState } from 'react';
+
+import { Card } from '@/components/ui/Card';
+import { Line } from '@/components/ui/layout';
+import { Caption, Words } from '@/components/ui/Words';
+import { useHeavyParts } from '@/components/useHeavyParts';
+import { inUnit } from '@/estimates/amounts';
+import { formatAmount, formatLimit, limitFigure } from '@/estimates/wording';
+import { useAppSelector } from '@/store/hooks';
+import { selectUnit } from '@/store/selectors';
+
+export interface Period {
+  /** Short, for the axis. */
+  label: string;
+  name: string;
+  grams: number;
+}
+
+interface Props {
+  title: string;
+  periods: Period[];
+  /** In standard drinks. */
+  goal?: number;
+  visibleBars?: number;
+}
+
+export function ChartCard({ title, periods, goal, visibleBars }: Props) {
+  const parts = useHeavyParts();
+  const unit = useAppSelector(selectUnit);
+  const [selected, setSelected] = useState(periods.length - 1);
+  const shown = periods[selected];
+  const bars = useMemo(
+    () => periods.map(({ label, grams }) => ({ label, value: inUnit(grams, unit) })),
+    [periods, unit],
+  );
+  const spoken = periods
+    .filter(({ grams }) => grams > 0)
+    .reverse()
+    .map(({ name, grams }) => `${name}: ${formatAmount(grams, unit)}`);
+
+  return (
+    <Card label={title}>
+      {shown && (
+        <Line wraps isSpread gap="xs" aria-live="polite">
+          <Words>{shown.name}</Words>
+          <Words variant="strong" tone="data">
+            {formatAmount(shown.grams, unit)}
+          </Words>
+        </Line>
+      )}
+      {parts && (
+        <parts.BarsChart
+          bars={bars}
+          goal={goal && limitFigure(goal, unit)}
+          visibleBars={visibleBars}
+          selected={selected}
+          onSelect={setSelected}
+          summary={`Bar chart. ${title}, latest first. ${spoken.join('. ')}`}
+        />
+      )}
+      {goal !== undefined && (
+        <Caption>The dashed line is your goal of {formatLimit(goal, unit)}.</Caption>
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,71 @@
+import { StyleSheet, View } from 'react-native';
+
+import { Column, Line } from '@/components/ui/layout';
+import { usePalette } from '@/components/ui/palette';
+import { Caption, Words } from '@/components/ui/Words';
+import { corner, space } from '@/constants/theme';
+import type { RiskBands, RiskLevel } from '@/estimates/risk';
+import { limitFigure } from '@/estimates/wording';
+import type { DisplayUnit } from '@/types/model';
+
+// Low is not green, since it does not mean safe.
+export const LEVELS = {
+  low: { name: 'Low', tone: 'data' },
+  elevated: { name: 'Elevated', tone: 'caution' },
+  high: { name: 'High', tone: 'danger' },
+} as const;
+
+const MARKER = 16;
+
+interface Props {
+  level: Exclude<RiskLevel, 'insufficient'>;
+  weeklyAverage: number;
+  bands: RiskBands;
+  unit: DisplayUnit;
+}
+
+/** The three bands side by side, with a marker for the average inside its own. */
+export function RiskScale({ level, weeklyAverage, bands: { elevated, high }, unit }: Props) {
+  const palette = usePalette();
+  const limit = (drinks: number) => `${limitFigure(drinks, unit)}${unit === 'grams' ? ' g' : ''}`;
+  const segments = [
+    { id: 'low', from: 0, to: elevated, range: `under ${limit(elevated)}` },
+    { id: 'elevated', from: elevated, to: high, range: `from ${limit(elevated)}` },
+    { id: 'high', from: high, to: high * 2, range: `from ${limit(high)}` },
+  ] as const;
+
+  return (
+    <Line gap="xs" wraps isTopAligned accessible style={styles.scale}>
+      {segments.map(({ id, from, to, range }) => {
+        const share = Math.max(0, Math.min(1, (weeklyAverage - from) / (to - from)));
+        const marker = { left: `${share * 100}%`, marginLeft: -share * MARKER } as const;
+        const colours = { backgroundColor: palette.text, borderColor: palette.cardTop };
+        return (
+          <Column key={id} gap="none" style={styles.segment}>
+            <View style={[styles.band, { backgroundColor: palette[LEVELS[id].tone] }]}>
+              {id === level && <View style={[styles.marker, marker, colours]} />}
+            </View>
+            <Words variant="captionStrong" tone={id === level ? 'text' : 'muted'}>
+              {LEVELS[id].name}
+            </Words>
+            <Caption>{range}</Caption>
+          </Column>
+        );
+      })}
+    </Line>
+  );
+}
+
+const styles = StyleSheet.create({
+  scale: { paddingTop: space.xs },
+  segment: { flexGrow: 1 },
+  band: { height: space.sm, marginVertical: space.xs, borderRadius: corner.round },
+  marker: {
+    position: 'absolute',
+    top: (space.sm - MARKER) / 2,
+    width: MARKER,
+    height: MARKER,
+    borderWidth: 2,
+    borderRadius: corner.round,
+  },
+});

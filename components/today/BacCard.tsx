@@ -1,0 +1,80 @@
+import { router } from 'expo-router';
+import { memo } from 'react';
+
+import { BacChart } from '@/components/estimate/BacChart';
+import { BacFigure, UpperLine } from '@/components/estimate/BacFigure';
+import { Card } from '@/components/ui/Card';
+import { Icon } from '@/components/ui/Icon';
+import { Column, Divider } from '@/components/ui/layout';
+import { Words } from '@/components/ui/Words';
+import { space } from '@/constants/theme';
+import { type Bac, isOffScale } from '@/estimates/bac';
+import { currentCurve } from '@/estimates/curve';
+import { formatBac, formatUpperBac } from '@/estimates/wording';
+import { useAppSelector } from '@/store/hooks';
+import {
+  selectBac,
+  selectNow,
+  selectSessions,
+  selectToday,
+  selectTodaysEntries,
+} from '@/store/selectors';
+import type { Day } from '@/types/model';
+import { formatTimeLeft, formatZeroTime } from '@/utils/formatTime';
+
+import { CardLink, DetailPrompt } from './DetailPrompt';
+
+function zeroText({ perMille, zeroAt }: Bac, today: Day, now: number): string | null {
+  if (zeroAt === null) return 'Time to zero: now';
+  if (isOffScale(perMille)) return null;
+  return `Zero at ${formatZeroTime(zeroAt, today)} · in ${formatTimeLeft(zeroAt, now)}`;
+}
+
+function upperText({ upperPerMille, upperZeroAt }: Bac, today: Day): string | null {
+  if (upperZeroAt === null) return null;
+  const level = `Could be ${formatUpperBac(upperPerMille)}`;
+  return isOffScale(upperPerMille)
+    ? level
+    : `${level}, until ${formatZeroTime(upperZeroAt, today)}`;
+}
+
+/** The only part of Today that changes every minute. */
+function LiveEstimate() {
+  const now = useAppSelector(selectNow);
+  const today = useAppSelector(selectToday);
+  const bac = useAppSelector(selectBac);
+  const curve = currentCurve(useAppSelector(selectSessions), now);
+  const hasDrunkToday = useAppSelector((state) => selectTodaysEntries(state).length > 0);
+  const zero = curve || hasDrunkToday ? zeroText(bac, today, now) : null;
+  const upper = upperText(bac, today);
+  const summary = [`Blood alcohol curve. Now ${formatBac(bac.perMille)}`, zero, upper];
+
+  return (
+    <>
+      <Column gap="none">
+        <BacFigure label="Blood alcohol" perMille={bac.perMille} testID="bac" />
+        {zero && <Words testID="zero-time">{zero}</Words>}
+      </Column>
+      {curve && <BacChart curve={curve} now={now} summary={summary.filter(Boolean).join('. ')} />}
+      {upper && <UpperLine testID="upper-bac">{upper}</UpperLine>}
+    </>
+  );
+}
+
+export const BacCard = memo(function BacCard() {
+  return (
+    <Card style={{ paddingBottom: space.xs }}>
+      <LiveEstimate />
+      <Column gap="none">
+        <Divider />
+        <DetailPrompt />
+        <CardLink
+          leading={<Icon name="help-circle-outline" size={20} />}
+          onPress={() => router.push('/estimate')}
+        >
+          <Words variant="caption">How this is estimated</Words>
+        </CardLink>
+      </Column>
+    </Card>
+  );
+});

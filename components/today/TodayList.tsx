@@ -1,0 +1,72 @@
+import { memo, useMemo } from 'react';
+import { FlatList, type ListRenderItem } from 'react-native';
+
+import { EntryRow } from '@/components/diary/EntryRow';
+import { TotalsCard } from '@/components/diary/TotalsCard';
+import { scrollProps, TabTitle } from '@/components/navigation/Page';
+import { useTabBarClearance } from '@/components/navigation/TabBar';
+import { WeekProgressCard } from '@/components/settings/WeekProgressCard';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { Column } from '@/components/ui/layout';
+import { type Cell, cellsOf, ListCell, listProps } from '@/components/ui/ListCell';
+import { space } from '@/constants/theme';
+import { useAppSelector } from '@/store/hooks';
+import { selectCarriedEntries, selectToday, selectTodaysEntries } from '@/store/selectors';
+import type { DrinkEntry } from '@/types/model';
+
+import { FeedbackCards, MedicineBanner } from './Alerts';
+import { BacCard } from './BacCard';
+import { DOCK_HEIGHT } from './LogDock';
+
+function DayTotals() {
+  const entries = useAppSelector(selectTodaysEntries);
+  return entries.length > 0 && <TotalsCard entries={entries} />;
+}
+
+function NoDrinksYet() {
+  const isEmpty = useAppSelector((state) => selectTodaysEntries(state).length === 0);
+  const isCarrying = useAppSelector((state) => selectCarriedEntries(state).length > 0);
+  const hint = isCarrying
+    ? 'The estimate comes from the drinks below, which count for their own day.'
+    : 'If you have one, tap + to add it.';
+  return isEmpty && <EmptyState icon="moon-outline" title="No drinks logged today." hint={hint} />;
+}
+
+const Header = memo(function Header() {
+  return (
+    <Column gap="md">
+      <TabTitle title="Today" />
+      <MedicineBanner />
+      <BacCard />
+      <FeedbackCards />
+      <DayTotals />
+      <WeekProgressCard />
+      <NoDrinksYet />
+    </Column>
+  );
+});
+
+export function TodayList() {
+  const today = useAppSelector(selectToday);
+  const todays = useAppSelector(selectTodaysEntries);
+  const carried = useAppSelector(selectCarriedEntries);
+  const clearance = useTabBarClearance() + DOCK_HEIGHT + space.md;
+  const cells = useMemo(
+    () => [...cellsOf('Today’s drinks', todays), ...cellsOf('Also in this session', carried)],
+    [todays, carried],
+  );
+  const renderCell: ListRenderItem<Cell<DrinkEntry>> = ({ item: { item, heading, isLast } }) => (
+    <ListCell heading={heading} isLast={isLast}>
+      <EntryRow entry={item} listDay={today} />
+    </ListCell>
+  );
+  return (
+    <FlatList
+      {...scrollProps(clearance)}
+      {...listProps}
+      data={cells}
+      renderItem={renderCell}
+      ListHeaderComponent={Header}
+    />
+  );
+}

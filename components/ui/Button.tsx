@@ -1,0 +1,60 @@
+import { StyleSheet } from 'react-native';
+
+import { corner, size, space, type Tone } from '@/constants/theme';
+
+import { Icon, type IconName } from './Icon';
+import { layout } from './layout';
+import { usePalette } from './palette';
+import { Tap, type TapProps } from './Tap';
+import { Words } from './Words';
+
+const LOOKS = {
+  primary: { fill: 'accent', tone: 'onAccent' },
+  secondary: { fill: 'accentTint', tone: 'accent' },
+  destructive: { fill: 'dangerTint', tone: 'danger' },
+} as const;
+
+export type ButtonLook = keyof typeof LOOKS;
+
+interface Props extends TapProps {
+  label: string;
+  look?: ButtonLook;
+  icon?: IconName;
+}
+
+export function Button({ label, look = 'primary', icon, style, ...rest }: Props) {
+  const { fill, tone } = LOOKS[look];
+  const backgroundColor = usePalette()[fill];
+  return (
+    <Tap {...rest} style={[layout.line, styles.button, { backgroundColor }, style]}>
+      {icon && <Icon name={icon} tone={tone} size={20} />}
+      <Words variant="strong" tone={tone} isCentred>
+        {label}
+      </Words>
+    </Tap>
+  );
+}
+
+interface IconButtonProps extends TapProps {
+  icon: IconName;
+  label: string;
+  tone?: Tone;
+}
+
+export function IconButton({ icon, label, tone, style, ...rest }: IconButtonProps) {
+  return (
+    <Tap aria-label={label} {...rest} style={[layout.centred, style]}>
+      <Icon name={icon} tone={tone} />
+    </Tap>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: size.control,
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderRadius: corner.control,
+  },
+});

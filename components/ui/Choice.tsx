@@ -1,0 +1,80 @@
+import { StyleSheet } from 'react-native';
+
+import { corner, space } from '@/constants/theme';
+
+import { Column, layout, Line } from './layout';
+import { usePalette } from './palette';
+import { Tap } from './Tap';
+import { Caption, Words } from './Words';
+
+export interface Option<Value> {
+  value: Value;
+  label: string;
+  /** Its full name, where the label is short for it. */
+  spoken?: string;
+  testID?: string;
+}
+
+interface Props<Value> {
+  label: string;
+  /** For shortcuts under a field that already has a label. */
+  isShortcut?: boolean;
+  options: Option<Value>[];
+  value: Value | undefined;
+  onChange(value: Value): void;
+  disabled?: boolean;
+}
+
+/** One of a few options, as segments that wrap when they must. */
+export function Choice<Value>({
+  label,
+  isShortcut,
+  options,
+  value,
+  onChange,
+  disabled,
+}: Props<Value>) {
+  const palette = usePalette();
+  const chosenLook = isShortcut
+    ? ({ fill: palette.accentTint, tone: 'accent' } as const)
+    : ({ fill: palette.accent, tone: 'onAccent' } as const);
+  return (
+    <Column gap="xs">
+      {!isShortcut && <Caption>{label}</Caption>}
+      <Line gap="xs" wraps role={isShortcut ? 'group' : 'radiogroup'} aria-label={label}>
+        {options.map((option) => {
+          const isChosen = option.value === value;
+          const colours = {
+            backgroundColor: isChosen ? chosenLook.fill : palette.page,
+            borderColor: isChosen ? palette.accent : palette.border,
+          };
+          return (
+            <Tap
+              key={option.label}
+              {...(!isShortcut && { role: 'radio', 'aria-checked': isChosen })}
+              aria-label={option.spoken}
+              testID={option.testID}
+              disabled={disabled}
+              repeats
+              onPress={() => onChange(option.value)}
+              style={[layout.centred, styles.segment, colours]}
+            >
+              <Words variant="captionStrong" tone={isChosen ? chosenLook.tone : 'text'}>
+                {option.label}
+              </Words>
+            </Tap>
+          );
+        })}
+      </Line>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  segment: {
+    flexGrow: 1,
+    paddingHorizontal: space.sm,
+    borderWidth: 1,
+    borderRadius: corner.control,
+  },
+});

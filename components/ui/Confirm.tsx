@@ -1,0 +1,83 @@
+import { createContext, type PropsWithChildren, use, useCallback, useState } from 'react';
+import { Keyboard, Modal, ScrollView, StyleSheet, View } from 'react-native';
+
+import { corner, space } from '@/constants/theme';
+
+import { Button, type ButtonLook } from './Button';
+import { Column, layout } from './layout';
+import { usePalette } from './palette';
+import { Words } from './Words';
+
+export interface Question {
+  title: string;
+  text: string;
+  yes: string;
+  no?: string;
+  look?: ButtonLook;
+}
+
+interface Asked extends Question {
+  answer(isYes: boolean): void;
+}
+
+const ConfirmContext = createContext<(question: Question) => Promise<boolean>>(async () => false);
+
+/** Asks in the app's own dialog, and resolves to whether the user agreed. */
+export const useConfirm = () => use(ConfirmContext);
+
+export const DISCARD_CHANGES: Question = {
+  title: 'Discard your changes?',
+  text: 'They have not been saved.',
+  yes: 'Discard',
+  no: 'Keep editing',
+};
+
+function Dialog({ title, text, yes, no = 'Cancel', look = 'destructive', answer }: Asked) {
+  const { scrim, sheet } = usePalette();
+  return (
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={title}
+      onRequestClose={() => answer(false)}
+    >
+      <View style={[layout.fill, layout.centred, styles.scrim, { backgroundColor: scrim }]}>
+        <ScrollView style={[styles.dialog, { backgroundColor: sheet }]} bounces={false}>
+          <Column gap="md" style={styles.content}>
+            <Words variant="subheading" level={2}>
+              {title}
+            </Words>
+            <Words tone="muted">{text}</Words>
+            <Column>
+              <Button label={no} look="secondary" onPress={() => answer(false)} />
+              <Button label={yes} look={look} onPress={() => answer(true)} />
+            </Column>
+          </Column>
+        </ScrollView>
+      </View>
+    </Modal>
+  );
+}
+
+export function ConfirmProvider({ children }: PropsWithChildren) {
+  const [asked, setAsked] = useState<Asked | null>(null);
+  const confirm = useCallback(async (question: Question) => {
+    Keyboard.dismiss();
+    const isYes = await new Promise<boolean>((answer) => setAsked({ ...question, answer }));
+    setAsked(null);
+    return isYes;
+  }, []);
+  return (
+    <ConfirmContext value={confirm}>
+      {children}
+      {asked && <Dialog {...asked} />}
+    </ConfirmContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: { padding: space.lg },
+  dialog: { flexGrow: 0, width: '100%', maxWidth: 360, borderRadius: corner.card },
+  content: { padding: space.lg },
+});

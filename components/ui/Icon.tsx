@@ -1,0 +1,40 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { type ComponentProps, memo } from 'react';
+import { StyleSheet, View } from 'react-native';
+
+import { corner, type Signal, type Tone } from '@/constants/theme';
+
+import { usePalette } from './palette';
+
+export type IconName = ComponentProps<typeof Ionicons>['name'];
+
+interface Props {
+  name: IconName;
+  tone?: Tone;
+  size?: number;
+}
+
+/** Decoration only: the control or text beside it carries the name. */
+export const Icon = memo(function Icon({ name, tone = 'muted', size = 22 }: Props) {
+  const color = usePalette()[tone];
+  // The box holds its place while the font loads.
+  return (
+    <View aria-hidden style={[styles.centred, { width: size, height: size }]}>
+      <Ionicons name={name} size={size} color={color} />
+    </View>
+  );
+});
+
+export function IconCircle({ name, tone = 'accent', size = 64 }: Props & { tone?: Signal }) {
+  const backgroundColor = usePalette()[`${tone}Tint`];
+  return (
+    <View style={[styles.centred, styles.round, { backgroundColor, width: size, height: size }]}>
+      <Icon name={name} tone={tone} size={size / 2} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  centred: { alignItems: 'center', justifyContent: 'center' },
+  round: { borderRadius: corner.round },
+});

@@ -1,0 +1,85 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, type ViewProps } from 'react-native';
+
+import { corner, type Signal, space } from '@/constants/theme';
+import { COULD_NOT_SAVE } from '@/constants/wording';
+
+import { useAnnouncement } from './accessibility';
+import { Icon, type IconName } from './Icon';
+import { Column, Line } from './layout';
+import { usePalette } from './palette';
+import { Words } from './Words';
+
+/** A panel in one of the signal tints. */
+export function Tinted({ tone, style, ...rest }: ViewProps & { tone: Signal }) {
+  const backgroundColor = usePalette()[`${tone}Tint`];
+  return <Column gap="xs" {...rest} style={[styles.panel, { backgroundColor }, style]} />;
+}
+
+interface Props extends ViewProps {
+  tone: Signal;
+  icon: IconName;
+  title?: string;
+  text?: string;
+  trailing?: ReactNode;
+}
+
+export function Notice({ tone, icon, title, text, trailing, children, ...rest }: Props) {
+  return (
+    <Tinted tone={tone} {...rest}>
+      <Line isTopAligned>
+        <Icon name={icon} tone={tone} size={20} />
+        <Column gap="xs" fills>
+          {title && (
+            <Words variant="strong" tone={tone}>
+              {title}
+            </Words>
+          )}
+          {text && <Words variant="caption">{text}</Words>}
+          {children}
+        </Column>
+        {trailing}
+      </Line>
+    </Tinted>
+  );
+}
+
+export function Tag({ tone, text }: { tone: Signal; text: string }) {
+  return (
+    <Tinted tone={tone} style={styles.tag}>
+      <Words variant="captionStrong" tone={tone}>
+        {text}
+      </Words>
+    </Tinted>
+  );
+}
+
+export function ErrorText({ message }: { message: string | undefined }) {
+  const announced = useAnnouncement(message);
+  return message ? (
+    <Words variant="captionStrong" tone="danger" {...announced}>
+      {message}
+    </Words>
+  ) : null;
+}
+
+export function SaveFailure({ isShown }: { isShown: boolean }) {
+  const announced = useAnnouncement(isShown ? COULD_NOT_SAVE : undefined);
+  return (
+    isShown && <Notice tone="danger" icon="alert-circle" title={COULD_NOT_SAVE} {...announced} />
+  );
+}
+
+const styles = StyleSheet.create({
+  panel: {
+    borderRadius: corner.control,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm + space.xs,
+  },
+  tag: {
+    borderRadius: corner.small,
+    paddingHorizontal: space.sm,
+    paddingVertical: 2,
+    flexShrink: 1,
+  },
+});

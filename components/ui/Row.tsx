@@ -1,0 +1,61 @@
+import { Children, Fragment, type PropsWithChildren, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { size, space, type Tone } from '@/constants/theme';
+
+import { Card } from './Card';
+import { Icon, type IconName } from './Icon';
+import { Column, Divider, layout, Line } from './layout';
+import { Tap, type TapProps } from './Tap';
+import { Caption, Words } from './Words';
+
+interface Props extends TapProps {
+  title: string;
+  /** A figure at the end of the title's line. */
+  value?: string;
+  detail?: string;
+  icon?: IconName;
+  tone?: Tone;
+  /** A chevron unless something else is given. */
+  trailing?: ReactNode;
+}
+
+export function Row({ title, value, detail, icon, tone, trailing, style, ...rest }: Props) {
+  return (
+    <Tap {...rest} style={[layout.line, styles.row, style]}>
+      {icon && <Icon name={icon} tone={tone} />}
+      <Column gap="none" fills>
+        <Line wraps isSpread gap="none" style={styles.titleLine}>
+          <Words tone={tone}>{title}</Words>
+          {value && <Words variant="strong">{value}</Words>}
+        </Line>
+        {detail && <Caption>{detail}</Caption>}
+      </Column>
+      {trailing === undefined ? <Icon name="chevron-forward" size={18} /> : trailing}
+    </Tap>
+  );
+}
+
+/** Rows in one card, with a line between them. */
+export function RowGroup({ children }: PropsWithChildren) {
+  return (
+    <Card isFlush>
+      {Children.map(children, (row, index) => (
+        <Fragment>
+          {index > 0 && row && <Divider />}
+          {row}
+        </Fragment>
+      ))}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  titleLine: { columnGap: space.sm },
+  row: {
+    minHeight: size.bar,
+    gap: space.sm + space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+  },
+});
