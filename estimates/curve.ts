@@ -64,6 +64,8 @@ export interface DayCurve {
   peak: Step;
   /** A higher one that the same session reached after midnight. */
   laterPeak: Step | null;
+  /** The highest that the upper estimate got, after midnight included. */
+  upperPeak: number;
 }
 
 const highest = (steps: Step[]) => steps.reduce((a, b) => (levelAfter(b) > levelAfter(a) ? b : a));
@@ -90,5 +92,6 @@ export function dayCurve(sessions: readonly Session[], day: Day, now: number): D
     curve: trace(sessions, from, to, now),
     peak,
     laterPeak: nightPeak === peak ? null : nightPeak,
+    upperPeak: Math.max(...night.map(({ at }) => bacAt(sessions, at).upperPerMille)),
   };
 }

@@ -32,6 +32,10 @@ export function formatZeroTime(zeroAt: number, today: Day): string {
   return dayPrefix(dayAt(instant), today) + formatClock(instant);
 }
 
+/** Follows a verb or "zero": "at 23:00", but "tomorrow 03:40". */
+export const formatZeroWhen = (zeroAt: number, today: Day): string =>
+  formatZeroTime(zeroAt, today).replace(/^(?=\d)/, 'at ');
+
 export function formatTimeLeft(until: number, now: number): string {
   const total = Math.ceil((ceilToMinute(until) - now) / MINUTE_MS);
   const [hours, minutes] = [Math.floor(total / 60), total % 60];

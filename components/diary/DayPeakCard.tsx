@@ -3,7 +3,7 @@ import { BacFigure, UpperLine } from '@/components/estimate/BacFigure';
 import { Card } from '@/components/ui/Card';
 import { Column } from '@/components/ui/layout';
 import { Words } from '@/components/ui/Words';
-import { bacAt, levelAfter } from '@/estimates/bac';
+import { levelAfter } from '@/estimates/bac';
 import { dayCurve } from '@/estimates/curve';
 import { sessionsOf, type Step } from '@/estimates/sessions';
 import { formatBac, formatUpperBac } from '@/estimates/wording';
@@ -22,13 +22,13 @@ export function DayPeakCard({ day, entries }: { day: Day; entries: DrinkEntry[] 
   const shown = dayCurve(sessions, day, now);
   if (!shown) return null;
 
-  const { curve, peak, laterPeak } = shown;
-  const { perMille, upperPerMille } = bacAt(sessions, peak.at);
+  const { curve, peak, laterPeak, upperPeak } = shown;
+  const perMille = levelAfter(peak);
   const later = laterPeak
     ? `, then ${formatBac(levelAfter(laterPeak))} at ${clockOf(laterPeak)} the next day`
     : '';
   const when = `At ${clockOf(peak)}${later}`;
-  const upper = `Could have been ${formatUpperBac(upperPerMille)} at ${clockOf(peak)}`;
+  const upper = `Could have been ${formatUpperBac(upperPeak)}`;
   return (
     <Card>
       <Column gap="none">

@@ -21,7 +21,7 @@ import { EntryInputs } from './EntryInputs';
 import { EntryPreview } from './EntryPreview';
 import { useSizeCheck } from './useSizeCheck';
 
-const SHEET_HEIGHT = { new: 620, saved: 684 };
+const SHEET_HEIGHT = { new: 606, saved: 670 };
 
 export function EntryEditor({ editing, isOpen }: { editing: Editing; isOpen: boolean }) {
   const { draft, saved } = editing;

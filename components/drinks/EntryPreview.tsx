@@ -13,7 +13,7 @@ import { useAppSelector, useWeeks } from '@/store/hooks';
 import { selectNow, selectProfile, selectToday, weeksForEstimates } from '@/store/selectors';
 import type { DrinkEntry } from '@/types/model';
 import { dayOf, weekOf } from '@/utils/calendar';
-import { formatZeroTime } from '@/utils/formatTime';
+import { formatZeroWhen } from '@/utils/formatTime';
 import { entryForm } from '@/utils/forms';
 import { entryFrom } from '@/utils/servings';
 
@@ -43,7 +43,7 @@ function Figures({ entry }: { entry: DrinkEntry }) {
         <Words variant="caption">
           {outcome.isRunning ? 'Blood alcohol would be ' : 'Blood alcohol peaked at '}
           <Words variant="captionStrong">{formatBac(outcome.perMille)}</Words>
-          {!isOffScale(outcome.perMille) && `, zero at ${formatZeroTime(outcome.zeroAt, today)}`}
+          {!isOffScale(outcome.perMille) && `, zero ${formatZeroWhen(outcome.zeroAt, today)}`}
         </Words>
       )}
       <Caption>{NOT_FOR_DRIVING}</Caption>

@@ -43,10 +43,10 @@ export function BacFigure({ label, perMille, testID }: Props) {
 
 /** Words about the upper estimate, keyed to its band in the chart. */
 export function UpperLine({ children, testID }: PropsWithChildren<{ testID?: string }>) {
-  const { data, dataTint } = usePalette();
+  const { data } = usePalette();
   return (
     <Line>
-      <View style={[styles.swatch, { backgroundColor: dataTint, borderColor: data }]} />
+      <View style={[styles.swatch, { backgroundColor: data }]} />
       <Words variant="captionStrong" tone="data" testID={testID}>
         {children}
       </Words>
@@ -56,5 +56,5 @@ export function UpperLine({ children, testID }: PropsWithChildren<{ testID?: str
 
 const styles = StyleSheet.create({
   figure: { alignItems: 'baseline', columnGap: space.sm },
-  swatch: { width: 12, height: 12, borderRadius: 3, borderWidth: 1 },
+  swatch: { width: space.md, height: space.sm, borderRadius: 2, opacity: 0.35 },
 });

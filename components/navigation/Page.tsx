@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { type PropsWithChildren, type ReactNode, useEffect } from 'react';
 import {
   KeyboardAvoidingView,
   Platform,
@@ -16,6 +16,8 @@ import { Column, Divider, layout, Line } from '@/components/ui/layout';
 import { usePalette } from '@/components/ui/palette';
 import { Words } from '@/components/ui/Words';
 import { size, space } from '@/constants/theme';
+import { useAppDispatch } from '@/store/hooks';
+import { toastHidden } from '@/store/overlaysSlice';
 
 import { goBack } from './goBack';
 import { useTabBarClearance } from './TabBar';
@@ -102,6 +104,9 @@ interface StackPageProps extends PropsWithChildren {
 }
 
 export function StackPage({ title, footer, isList, children }: StackPageProps) {
+  const dispatch = useAppDispatch();
+  // A toast belongs to the screen that it was raised on.
+  useEffect(() => void dispatch(toastHidden()), [dispatch]);
   return (
     <Page>
       <WithFooter footer={footer}>
@@ -120,7 +125,7 @@ export function StackPage({ title, footer, isList, children }: StackPageProps) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: space.md },
-  title: { minHeight: size.control, marginVertical: -space.sm },
+  title: { minHeight: size.control, marginBottom: -space.sm },
   header: { minHeight: size.bar, paddingHorizontal: space.xs },
   footer: { paddingHorizontal: space.md, paddingTop: space.sm + space.xs },
 });

@@ -28,6 +28,7 @@ const MedicineCard = memo(function MedicineCard({ medicine }: { medicine: Medici
     <Card isFlush>
       <CheckRow
         title={medicine.group}
+        isProminent
         detail={medicine.examples.join(', ')}
         isOn={isTicked}
         onChange={(isOn) => dispatch(setMedicineTicked(medicine.id, isOn))}

@@ -112,7 +112,7 @@ export const BarsChart = memo(function BarsChart({
       formatYLabel={String}
       scrollable={visibleBars !== undefined}
       visiblePoints={visibleBars}
-      initialIndex="end"
+      initialIndex={bars.length - 1}
       showHorizontalGridLines
       selectionAnimation={false}
       interaction={{ mode: 'tap', onSelect: ({ dataIndex }) => onSelect(dataIndex) }}

@@ -20,14 +20,14 @@ import {
   selectTodaysEntries,
 } from '@/store/selectors';
 import type { Day } from '@/types/model';
-import { formatTimeLeft, formatZeroTime } from '@/utils/formatTime';
+import { formatTimeLeft, formatZeroTime, formatZeroWhen } from '@/utils/formatTime';
 
 import { CardLink, DetailPrompt } from './DetailPrompt';
 
 function zeroText({ perMille, zeroAt }: Bac, today: Day, now: number): string | null {
   if (zeroAt === null) return 'Time to zero: now';
   if (isOffScale(perMille)) return null;
-  return `Zero at ${formatZeroTime(zeroAt, today)} · in ${formatTimeLeft(zeroAt, now)}`;
+  return `Zero ${formatZeroWhen(zeroAt, today)} · in ${formatTimeLeft(zeroAt, now)}`;
 }
 
 function upperText({ upperPerMille, upperZeroAt }: Bac, today: Day): string | null {

@@ -54,9 +54,12 @@ function RepeatPills() {
           style={[layout.line, styles.pill, { backgroundColor: accentTint, borderColor: accent }]}
         >
           <Icon name="add" tone="accent" size={18} />
-          <Words variant="captionStrong" tone="accent">
-            {serving.nameSnapshot} <Words variant="caption">{serving.volumeMl} ml</Words>
-          </Words>
+          <View>
+            <Words variant="captionStrong" tone="accent">
+              {serving.nameSnapshot}
+            </Words>
+            <Words variant="caption">{serving.volumeMl} ml</Words>
+          </View>
         </Tap>
       ))}
     </ScrollView>
@@ -76,6 +79,12 @@ export const LogDock = memo(function LogDock() {
       />
       <Line gap="none" style={[layout.column, layout.seeThrough, styles.row]}>
         <RepeatPills />
+        <LinearGradient
+          colors={[`${page}00`, page]}
+          start={{ x: 0, y: 0 }}
+          end={{ x: 1, y: 0 }}
+          style={[styles.pillsFade, layout.untouchable]}
+        />
         <Tap
           testID="add-drink"
           aria-label="Add drink"
@@ -92,7 +101,8 @@ export const LogDock = memo(function LogDock() {
 const styles = StyleSheet.create({
   dock: { position: 'absolute', left: 0, right: 0, bottom: 0, paddingTop: space.md },
   row: { justifyContent: 'flex-end', paddingRight: space.md },
-  pills: { gap: space.sm, paddingLeft: space.md, alignItems: 'center' },
+  pills: { gap: space.sm, paddingHorizontal: space.md, alignItems: 'center' },
+  pillsFade: { alignSelf: 'stretch', width: space.md, marginLeft: -space.md },
   pill: {
     minHeight: size.control,
     gap: space.xs,
@@ -104,7 +114,7 @@ const styles = StyleSheet.create({
   add: {
     width: size.bar,
     height: size.bar,
-    marginLeft: space.sm,
+    marginLeft: space.xs,
     borderRadius: corner.round,
     boxShadow: floatingShadow,
   },

@@ -57,7 +57,12 @@ export function Choice<Value>({
               disabled={disabled}
               repeats
               onPress={() => onChange(option.value)}
-              style={[layout.centred, styles.segment, colours]}
+              style={[
+                layout.centred,
+                styles.segment,
+                options.length > 5 && styles.quarter,
+                colours,
+              ]}
             >
               <Words variant="captionStrong" tone={isChosen ? chosenLook.tone : 'text'}>
                 {option.label}
@@ -71,6 +76,8 @@ export function Choice<Value>({
 }
 
 const styles = StyleSheet.create({
+  // Four to a line, so that a long list never leaves one option alone on the last.
+  quarter: { minWidth: '22%' },
   segment: {
     flexGrow: 1,
     paddingHorizontal: space.sm,

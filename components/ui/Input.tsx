@@ -12,7 +12,9 @@ export interface InputProps extends TextInputProps {
 }
 
 /** A sheet supplies its own text input, so that it can move clear of the keyboard. */
-export const TextInputContext = createContext<{ Box: ComponentType<InputProps> }>({ Box: TextInput });
+export const TextInputContext = createContext<{ Box: ComponentType<InputProps> }>({
+  Box: TextInput,
+});
 
 interface Props extends InputProps {
   leading?: ReactNode;

@@ -11,6 +11,7 @@ import { Caption, Words } from './Words';
 
 interface Props extends TapProps {
   title: string;
+  isProminent?: boolean;
   /** A figure at the end of the title's line. */
   value?: string;
   detail?: string;
@@ -20,13 +21,25 @@ interface Props extends TapProps {
   trailing?: ReactNode;
 }
 
-export function Row({ title, value, detail, icon, tone, trailing, style, ...rest }: Props) {
+export function Row({
+  title,
+  isProminent,
+  value,
+  detail,
+  icon,
+  tone,
+  trailing,
+  style,
+  ...rest
+}: Props) {
   return (
     <Tap {...rest} style={[layout.line, styles.row, style]}>
       {icon && <Icon name={icon} tone={tone} />}
       <Column gap="none" fills>
         <Line wraps isSpread gap="none" style={styles.titleLine}>
-          <Words tone={tone}>{title}</Words>
+          <Words variant={isProminent ? 'strong' : 'body'} tone={tone}>
+            {title}
+          </Words>
           {value && <Words variant="strong">{value}</Words>}
         </Line>
         {detail && <Caption>{detail}</Caption>}
@@ -56,6 +69,6 @@ const styles = StyleSheet.create({
     minHeight: size.bar,
     gap: space.sm + space.xs,
     paddingHorizontal: space.md,
-    paddingVertical: space.sm,
+    paddingVertical: space.sm + 2,
   },
 });

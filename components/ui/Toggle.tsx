@@ -9,6 +9,7 @@ import type { TapProps } from './Tap';
 
 interface Props extends Omit<TapProps, 'onPress'> {
   title: string;
+  isProminent?: boolean;
   detail?: string;
   isOn: boolean;
   onChange(isOn: boolean): void;

@@ -18,7 +18,8 @@ class App {
   field = (name) => this.page.getByRole('textbox', { name });
   tab = (name) => this.page.getByRole('tab', { name }).click();
   back = () => this.page.getByRole('button', { name: 'Back', exact: true }).click();
-  answer = (name) => this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
+  answer = (name) =>
+    this.page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
 
   async open(time = EVENING) {
     await this.page.clock.setFixedTime(time);

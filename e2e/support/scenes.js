@@ -1,18 +1,41 @@
 // Every screen, sheet and dialog, for the checks that must visit them all.
 const { beer, goal } = require('./app');
 
-const EVENINGS = ['10-24', '11-06', '11-07', '11-14', '11-20', '11-28', '12-04', '12-05', '12-12', '12-18', '12-19', '12-24', '12-26', '12-31'];
+const EVENINGS = [
+  '10-24',
+  '11-06',
+  '11-07',
+  '11-14',
+  '11-20',
+  '11-28',
+  '12-04',
+  '12-05',
+  '12-12',
+  '12-18',
+  '12-19',
+  '12-24',
+  '12-26',
+  '12-31',
+];
 
 const FILLED_DIARY = {
   profile: { disclaimerAcceptedAt: '2026-10-01T12:00:00+03:00' },
   goal: [goal(10, { alcoholFreeDaysTarget: 4 })],
   medicineTicks: [{ medicineId: 'statins', tickedAt: '2027-01-01T12:00:00+02:00' }],
   entries: [
-    ...EVENINGS.map((day, index) => beer(`2026-${day}T20:00:00+02:00`, { quantity: 2 + (index % 4) })),
+    ...EVENINGS.map((day, index) =>
+      beer(`2026-${day}T20:00:00+02:00`, { quantity: 2 + (index % 4) }),
+    ),
     beer('2027-01-05T19:00:00+02:00', { quantity: 2 }),
     beer('2027-01-05T20:30:00+02:00', { price: null }),
     beer('2027-01-06T18:00:00+02:00', { quantity: 10 }),
-    beer('2027-01-06T19:30:00+02:00', { drinkTypeId: 'preset-16', nameSnapshot: 'Red wine, small glass', volumeMl: 120, abvPercent: 13.5, kcal: 101 }),
+    beer('2027-01-06T19:30:00+02:00', {
+      drinkTypeId: 'preset-16',
+      nameSnapshot: 'Red wine, small glass',
+      volumeMl: 120,
+      abvPercent: 13.5,
+      kcal: 101,
+    }),
   ],
 };
 

@@ -1,0 +1,78 @@
+import { execFileSync } from 'node:child_process';
+import { cpSync, mkdtempSync, readFileSync, rmSync, symlinkSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import path from 'node:path';
+
+const root = path.resolve(__dirname, '../..');
+let project;
+const generated = (file) => readFileSync(path.join(project, file), 'utf8');
+
+// Generates the native projects as a release build does. That takes neither platform's SDK.
+beforeAll(() => {
+  project = mkdtempSync(path.join(tmpdir(), 'prebuild-'));
+  for (const name of ['.env', 'app.json', 'package.json', 'assets', 'plugins']) {
+    cpSync(path.join(root, name), path.join(project, name), { recursive: true });
+  }
+  symlinkSync(path.join(root, 'node_modules'), path.join(project, 'node_modules'), 'junction');
+  const template = path.join(root, 'node_modules/expo/template.tgz');
+  execFileSync(
+    process.execPath,
+    [
+      path.join(root, 'node_modules/expo/bin/cli'),
+      'prebuild',
+      '--no-install',
+      '--template',
+      template,
+    ],
+    { cwd: project, env: { ...process.env, CI: '1' }, stdio: 'pipe' },
+  );
+});
+
+afterAll(() => rmSync(project, { recursive: true }));
+
+describe('Android', () => {
+  const manifest = (variant) => generated(`android/app/src/${variant}/AndroidManifest.xml`);
+  const permissions = (variant, isRemoved) =>
+    manifest(variant)
+      .match(/<uses-permission [^>]*>/g)
+      .filter((tag) => tag.includes('tools:node="remove"') === isRemoved)
+      .map((tag) => tag.match(/android:name="([^"]*)"/)[1]);
+
+  test('has no backup and no device transfer', () => {
+    expect(manifest('main')).toContain('android:allowBackup="false"');
+    expect(manifest('main')).toContain('android:dataExtractionRules="@xml/data_extraction_rules"');
+    const rules = generated('android/app/src/main/res/xml/data_extraction_rules.xml');
+    for (const way of ['cloud-backup', 'device-transfer']) {
+      const [, inside] = rules.split(way);
+      for (const domain of ['root', 'file', 'database'])
+        expect(inside).toContain(`<exclude domain="${domain}"`);
+    }
+  });
+
+  test('asks only for the network, and a release build not even for that', () => {
+    expect(permissions('main', false)).toEqual(['android.permission.INTERNET']);
+    expect(permissions('release', true)).toEqual(['android.permission.INTERNET']);
+    expect(permissions('main', true)).toContain('com.google.android.c2dm.permission.RECEIVE');
+  });
+
+  test('pans for the keyboard, as the sheet expects', () => {
+    expect(manifest('main')).toContain('android:windowSoftInputMode="adjustPan"');
+  });
+});
+
+describe('iOS', () => {
+  const file = (name) => generated(`ios/AlcoholUseTracker/${name}`);
+
+  test('takes the database folder out of backups before the app starts', () => {
+    expect(file('AppDelegate.swift')).toMatch(
+      /didFinishLaunchingWithOptions[^]*"SQLite"[^]*isExcludedFromBackup = true[^]*startReactNative/,
+    );
+  });
+
+  test('has no entitlement, background mode, file sharing or usage prompt', () => {
+    expect(file('AlcoholUseTracker.entitlements')).not.toContain('<key>');
+    expect(file('Info.plist')).not.toMatch(
+      /UIBackgroundModes|UIFileSharingEnabled|UsageDescription/,
+    );
+  });
+});

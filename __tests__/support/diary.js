@@ -1,0 +1,57 @@
+import { tick } from '@/store/commit';
+import { createStore } from '@/store/createStore';
+import { deleteEntry, saveEntry } from '@/store/entries';
+import { openDiary } from '@/store/lifecycle';
+import { selectOpenCards } from '@/store/selectors';
+import { dismissCard, finishOnboarding, saveGoal } from '@/store/settings';
+
+import { at, beer, drinks, stamp } from './builders';
+import { standInServices } from './standIns';
+
+/** The real store on stand-in services, past onboarding, with a clock that the test moves. */
+export async function openTestDiary(time = '20:00', { repository, ...body } = {}) {
+  let now = at(time);
+  let store;
+  const services = standInServices({ now: () => now }, repository);
+
+  const diary = {
+    ...services,
+    run: (action) => store.dispatch(action),
+    read: (selector) => selector(store.getState()),
+    cards: () => diary.read(selectOpenCards).map(({ ruleId }) => ruleId),
+    restart() {
+      store = createStore(services);
+      return store.dispatch(openDiary());
+    },
+    goTo(next) {
+      now = typeof next === 'number' ? next : at(next);
+      return store.dispatch(tick());
+    },
+    /** Logs as the editor does, for now unless a time is given, and resolves to the entry. */
+    async log({ id, createdAt, volumeMl, abvPercent, price, quantity, ...rest }, when) {
+      const values = {
+        volumeMl,
+        abvPercent,
+        price,
+        quantity,
+        consumedAt: when ? stamp(when) : null,
+      };
+      await store.dispatch(saveEntry({ ...rest, id, volumeMl, abvPercent, price }, values));
+      return services.repository.get('entries', id);
+    },
+    logBeers: (quantity, when) => diary.log(beer('20:00', { quantity }), when),
+    logDrinks: (standard, when) => diary.log(drinks(standard, '20:00'), when),
+    undo: (entry) => store.dispatch(deleteEntry(entry)),
+    setGoal: (weeklyMaxStandard) =>
+      store.dispatch(saveGoal({ weeklyMaxStandard, alcoholFreeDaysTarget: null })),
+    async dismissAll() {
+      for (const card of diary.read(selectOpenCards)) await store.dispatch(dismissCard(card));
+    },
+  };
+
+  await diary.restart();
+  await diary.run(
+    finishOnboarding({ sex: 'male', weightKg: 80, ageYears: null, currency: 'EUR', ...body }),
+  );
+  return diary;
+}

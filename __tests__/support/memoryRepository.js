@@ -1,0 +1,70 @@
+import { keyOf } from '@/storage/repository';
+import { TABLES } from '@/storage/tables';
+
+const copy = (row) => ({ ...row });
+
+/** The repository in memory. It can be told to fail a write, and counts the rows that it handles. */
+export function memoryRepository() {
+  const emptyTables = () => Object.fromEntries(TABLES.map((table) => [table, new Map()]));
+  let tables = emptyTables();
+  let writesUntilFailure = Infinity;
+  const rows = (table) => [...tables[table].values()].map(copy);
+
+  function beforeWrite() {
+    if ((writesUntilFailure -= 1) !== -1) return;
+    throw new Error('The disk is full');
+  }
+
+  const repository = {
+    rows,
+    rowsWritten: 0,
+    entriesRead: 0,
+    /** Fails one write, after letting `skipped` through. */
+    failNextWrite: (skipped = 0) => (writesUntilFailure = skipped),
+
+    get: async (table, key) => (tables[table].has(key) ? copy(tables[table].get(key)) : null),
+    list: async (table) => rows(table),
+    async put(table, row) {
+      beforeWrite();
+      repository.rowsWritten += 1;
+      tables[table].set(keyOf(row), copy(row));
+    },
+    async delete(table, key) {
+      beforeWrite();
+      tables[table].delete(key);
+    },
+    async entriesBetween(first, end) {
+      const found = rows('entries').filter(
+        (row) => row.consumedAt >= first && row.consumedAt < end,
+      );
+      repository.entriesRead += found.length;
+      return found;
+    },
+    async lastServings() {
+      const entries = rows('entries');
+      const latest = new Map();
+      for (const entry of entries) {
+        const best = latest.get(entry.drinkTypeId);
+        if (!best || Date.parse(entry.consumedAt) >= Date.parse(best.consumedAt)) {
+          latest.set(entry.drinkTypeId, entry);
+        }
+      }
+      const isLive = ({ drinkTypeId }) => tables.drinkTypes.get(drinkTypeId)?.deletedAt === null;
+      return entries.filter((entry) => latest.get(entry.drinkTypeId) === entry && isLive(entry));
+    },
+    async transaction(work) {
+      const before = Object.fromEntries(TABLES.map((table) => [table, new Map(tables[table])]));
+      try {
+        await work();
+      } catch (error) {
+        tables = before;
+        throw error;
+      }
+    },
+    async erase() {
+      beforeWrite();
+      tables = emptyTables();
+    },
+  };
+  return repository;
+}
