@@ -19,6 +19,12 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/__tests__/phone/*.test.js'],
   resolver: 'react-native-worklets/jest/resolver',
+  moduleNameMapper: {
+    // As Metro does. Only the library's source has its gestures turned into worklets.
+    '/ReanimatedSwipeable$':
+      '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
+    ...shared.moduleNameMapper,
+  },
   setupFilesAfterEnv: ['<rootDir>/__tests__/support/phoneSetup.js'],
 });
 

@@ -1,4 +1,5 @@
 import { type ComponentProps, memo } from 'react';
+import { Platform } from 'react-native';
 import {
   BarChart,
   type BarChartRenderBarProps,
@@ -9,7 +10,7 @@ import Svg, { Circle, Defs, G, Line, Path, Rect, Text } from 'react-native-svg';
 import { usePalette } from '@/components/ui/palette';
 import { systemFont } from '@/components/ui/systemFont';
 import { useCardWidth } from '@/components/ui/useCardWidth';
-import { chartLabelSize } from '@/constants/theme';
+import { chartLabelSize, size } from '@/constants/theme';
 
 const HEIGHT = 180;
 const AXIS_WIDTH = 36;
@@ -31,6 +32,9 @@ interface Props {
   onSelect(index: number): void;
 }
 
+const scrollsByKeyboard = ({ width }: ComponentProps<typeof Svg>) =>
+  Platform.OS === 'web' && Number(width) > size.column ? { tabIndex: 0 as const } : {};
+
 /** The library's own drawing, with a dashed grid and a surface that the keyboard can scroll. */
 const renderer: BarChartRenderer = {
   Circle,
@@ -41,7 +45,7 @@ const renderer: BarChartRenderer = {
   Line: (props: ComponentProps<typeof Line>) => <Line {...props} strokeDasharray="3 4" />,
   // It also lays an unpainted rectangle under every bar, which would double the shapes drawn.
   Rect: (props: ComponentProps<typeof Rect>) => props.fill !== 'none' && <Rect {...props} />,
-  Surface: (props: ComponentProps<typeof Svg>) => <Svg {...props} />,
+  Surface: (props: ComponentProps<typeof Svg>) => <Svg {...props} {...scrollsByKeyboard(props)} />,
 };
 
 /** A top for the axis that halves into round numbers. */

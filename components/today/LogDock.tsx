@@ -71,13 +71,13 @@ export const LogDock = memo(function LogDock() {
   const { page, accent } = usePalette();
   const paddingBottom = useTabBarClearance() + space.sm;
   return (
-    <View style={[styles.dock, layout.seeThrough, { paddingBottom }]}>
+    <View style={[styles.dock, { paddingBottom }]}>
       <LinearGradient
         colors={[`${page}00`, page, page]}
         locations={[0, 0.16, 1]}
         style={[StyleSheet.absoluteFill, layout.untouchable]}
       />
-      <Line gap="none" style={[layout.column, layout.seeThrough, styles.row]}>
+      <Line gap="none" style={[layout.column, styles.row]}>
         <RepeatPills />
         <LinearGradient
           colors={[`${page}00`, page]}

@@ -38,6 +38,6 @@ export const SectionLabel = (props: Props) => (
 
 const variants = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
-  base: { flexShrink: 1, fontVariant: ['tabular-nums'] },
+  base: { flexShrink: 1, minWidth: 0, fontVariant: ['tabular-nums'] },
   centred: { textAlign: 'center' },
 });
