@@ -29,16 +29,11 @@ const levelBefore = (zeroAt: number, instant: number, rate: number) =>
 
 export const levelAfter = (step: Step): number => levelBefore(step.zeroAt, step.at, FALL_RATE);
 
-function stepAt({ steps, last }: Session, instant: number): Step | undefined {
-  if (last.at <= instant) return last;
-  return steps[steps.findIndex((step) => step.at > instant) - 1];
-}
-
 /** Both figures at an instant. The slower upper estimates of sessions can overlap, and add up. */
 export function bacAt(sessions: readonly Session[], instant: number): Bac {
   const bac: Bac = { perMille: 0, zeroAt: null, upperPerMille: 0, upperZeroAt: null };
   for (const session of sessions) {
-    const step = stepAt(session, instant);
+    const step = session.steps.findLast(({ at }) => at <= instant);
     if (!step || step.upperZeroAt <= instant) continue;
     bac.perMille += levelBefore(step.zeroAt, instant, FALL_RATE);
     bac.upperPerMille += levelBefore(step.upperZeroAt, instant, SLOW_FALL_RATE);

@@ -1,5 +1,8 @@
 import { OpenError } from './repository';
 
+/** No one else can have the file, and checking it before each query is slow in a browser. */
+export const LOCKING_MODE = 'EXCLUSIVE';
+
 /** Long enough for a page that is being reloaded to let go. */
 const WAIT_MS = 1500;
 

@@ -1,6 +1,7 @@
 import { DEFAULT_GOAL } from '@/constants/defaults';
 import { PRESETS } from '@/constants/drinks';
 import { OpenError, type Repository, SINGLE_ROW } from '@/storage/repository';
+import type { DrinkType } from '@/types/model';
 
 import { clockRead, statusChanged } from './appSlice';
 import { diaryClosed, put } from './changes';
@@ -11,8 +12,7 @@ import { syncReminders } from './reminders';
 import { selectThisWeek, weeksForEstimates } from './selectors';
 import { readMissingWeeks } from './weeks';
 
-async function readDrinkTypes(repository: Repository) {
-  const stored = await repository.list('drinkTypes');
+async function withPresets(repository: Repository, stored: DrinkType[]) {
   const unseeded = PRESETS.filter((preset) => !stored.some(({ id }) => id === preset.id));
   await writeAll(
     repository,
@@ -25,15 +25,17 @@ const readDiary =
   (repository: Repository): Thunk<Promise<void>> =>
   async (dispatch, getState, { clock }) => {
     dispatch(clockRead(clock.now()));
-    const drinkTypes = await readDrinkTypes(repository);
-    const [profile, goal, medicineTicks, feedbackEvents, lastServings] = await Promise.all([
-      repository.get('profile', SINGLE_ROW),
-      repository.get('goal', SINGLE_ROW),
-      repository.list('medicineTicks'),
-      repository.list('feedbackEvents'),
-      repository.lastServings(),
-      dispatch(readMissingWeeks(repository, weeksForEstimates(selectThisWeek(getState())))),
-    ]);
+    const [storedTypes, profile, goal, medicineTicks, feedbackEvents, lastServings] =
+      await Promise.all([
+        repository.list('drinkTypes'),
+        repository.get('profile', SINGLE_ROW),
+        repository.get('goal', SINGLE_ROW),
+        repository.list('medicineTicks'),
+        repository.list('feedbackEvents'),
+        repository.lastServings(),
+        dispatch(readMissingWeeks(repository, weeksForEstimates(selectThisWeek(getState())))),
+      ]);
+    const drinkTypes = await withPresets(repository, storedTypes);
     const records = { profile, drinkTypes, medicineTicks, feedbackEvents, lastServings };
     dispatch(recordsRead({ ...records, goal: goal ?? DEFAULT_GOAL }));
   };

@@ -2,6 +2,7 @@ import { createSelectorCreator, lruMemoize } from '@reduxjs/toolkit';
 import { shallowEqual } from 'react-redux';
 
 import { DEFAULT_PROFILE } from '@/constants/defaults';
+import { STATS_WEEKS } from '@/constants/limits';
 import { MEDICINES } from '@/constants/medicines';
 import { bacAt } from '@/estimates/bac';
 import { openCards } from '@/estimates/feedback';
@@ -28,6 +29,9 @@ const deriveList = createSelectorCreator({
 
 /** Four weeks back for risk and long sessions, and one ahead for an entry just past midnight. */
 export const weeksForEstimates = (week: Day): Day[] => weeksAround(week, RISK_WEEKS, 1);
+
+/** One more than is charted, since the chart of days counts back from today and not from Sunday. */
+export const weeksForStats = (week: Day): Day[] => weeksAround(week, STATS_WEEKS, 0);
 
 const BEFORE_ONBOARDING: Profile = { ...DEFAULT_PROFILE, disclaimerAcceptedAt: '1970-01-01' };
 

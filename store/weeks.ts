@@ -6,7 +6,7 @@ import { dayOf, daysFrom, shiftWeek } from '@/utils/calendar';
 import type { Weeks } from './changes';
 import type { Thunk } from './createStore';
 import { weeksRead, weeksTrimmed } from './entriesSlice';
-import { selectThisWeek } from './selectors';
+import { selectThisWeek, weeksForStats } from './selectors';
 
 /** Reads those of the consecutive weeks that the store lacks, in one query. */
 export const readMissingWeeks =
@@ -34,3 +34,8 @@ export const loadWeeks =
       await dispatch(readMissingWeeks(repository, wanted));
       dispatch(weeksTrimmed(shiftWeek(selectThisWeek(getState()), -STATS_WEEKS)));
     });
+
+/** Reads ahead for Stats, which reports a failure itself when it is opened. */
+export const prefetchStatsWeeks = (): Thunk => (dispatch, getState) => {
+  dispatch(loadWeeks(weeksForStats(selectThisWeek(getState())))).catch(() => {});
+};

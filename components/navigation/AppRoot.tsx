@@ -6,6 +6,7 @@ import { Provider } from 'react-redux';
 
 import { ConfirmProvider } from '@/components/ui/Confirm';
 import { DoubleTapShield } from '@/components/ui/DoubleTapShield';
+import { loadIconFont } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
 import { PaletteProvider, usePalette } from '@/components/ui/palette';
 import { createStore } from '@/store/createStore';
@@ -22,7 +23,10 @@ function Startup() {
   const dispatch = useAppDispatch();
   const status = useAppSelector((state) => state.app.status);
   const backgroundColor = usePalette().page;
-  useEffect(() => void dispatch(openDiary()), [dispatch]);
+  useEffect(() => {
+    void dispatch(openDiary());
+    void loadIconFont();
+  }, [dispatch]);
 
   return (
     <View style={[layout.fill, { backgroundColor }]}>

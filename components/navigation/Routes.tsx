@@ -11,6 +11,7 @@ import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { watchTime } from '@/store/lifecycle';
 import { watchReminderTaps } from '@/store/reminders';
 import { selectHasAccepted } from '@/store/selectors';
+import { prefetchStatsWeeks } from '@/store/weeks';
 import { SUMMARY_ID } from '@/utils/reminderPlan';
 
 import { ToastHost } from './ToastHost';
@@ -38,10 +39,20 @@ export function Routes() {
   useEffect(() => dispatch(watchTime()), [dispatch]);
   useEffect(() => {
     hideSplash();
-    // Once the first screen is drawn. A failure shows where the parts are needed.
-    const timer = setTimeout(() => loadHeavyParts().catch(() => {}));
-    return () => clearTimeout(timer);
-  }, []);
+    let timer: ReturnType<typeof setTimeout>;
+    // A timer set from a frame runs after that frame is drawn.
+    const frame = requestAnimationFrame(() => {
+      timer = setTimeout(() => {
+        // A failure shows where the parts are needed.
+        loadHeavyParts().catch(() => {});
+        dispatch(prefetchStatsWeeks());
+      });
+    });
+    return () => {
+      cancelAnimationFrame(frame);
+      clearTimeout(timer);
+    };
+  }, [dispatch]);
 
   return (
     <View role="main" style={layout.fill}>

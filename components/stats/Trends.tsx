@@ -1,4 +1,4 @@
-import { useMemo } from 'react';
+import { memo, useDeferredValue, useMemo } from 'react';
 
 import { energyAndCost } from '@/components/diary/TotalsCard';
 import { Card } from '@/components/ui/Card';
@@ -9,9 +9,14 @@ import { STATS_WEEKS } from '@/constants/limits';
 import { type Trend, trendOf } from '@/estimates/trend';
 import { formatAmount, unitName } from '@/estimates/wording';
 import { useAppSelector, useWeeks } from '@/store/hooks';
-import { selectGoal, selectProfile, selectThisWeek, selectToday } from '@/store/selectors';
+import {
+  selectGoal,
+  selectProfile,
+  selectThisWeek,
+  selectToday,
+  weeksForStats,
+} from '@/store/selectors';
 import type { Day } from '@/types/model';
-import { weeksAround } from '@/utils/calendar';
 import { formatDate, formatDay, formatWeek } from '@/utils/formatTime';
 
 import { ChartCard } from './ChartCard';
@@ -39,31 +44,47 @@ function WeeklyTotals({ weeks, today }: { weeks: Trend['weeks']; today: Day }) {
   );
 }
 
-function Charts({ trend: { days, weeks }, today }: { trend: Trend; today: Day }) {
+interface Props {
+  trend: Trend;
+  today: Day;
+}
+
+function useChartTitle(period: string) {
   const unit = unitName(useAppSelector(selectProfile).displayUnit);
+  return `${unit.charAt(0).toUpperCase()}${unit.slice(1)} per ${period}`;
+}
+
+const Days = memo(function Days({ trend }: Pick<Props, 'trend'>) {
+  const periods = trend.days.map(({ day, grams }) => ({
+    label: formatDate(day),
+    name: formatDay(day),
+    grams,
+  }));
+  return <ChartCard title={useChartTitle('day')} periods={periods} visibleBars={VISIBLE_DAYS} />;
+});
+
+function Weeks({ trend: { weeks }, today }: Props) {
   const goal = useAppSelector(selectGoal).weeklyMaxStandard ?? undefined;
-  const title = unit.charAt(0).toUpperCase() + unit.slice(1);
+  const periods = weeks.map(({ week, grams }) => ({
+    label: formatDate(week),
+    name: formatWeek(week, today),
+    grams,
+  }));
   return (
     <>
-      <ChartCard
-        title={`${title} per day`}
-        visibleBars={VISIBLE_DAYS}
-        periods={days.map(({ day, grams }) => ({
-          label: formatDate(day),
-          name: formatDay(day),
-          grams,
-        }))}
-      />
-      <ChartCard
-        title={`${title} per week`}
-        goal={goal}
-        periods={weeks.map(({ week, grams }) => ({
-          label: formatDate(week),
-          name: formatWeek(week, today),
-          grams,
-        }))}
-      />
+      <ChartCard title={useChartTitle('week')} periods={periods} goal={goal} />
       <WeeklyTotals weeks={weeks} today={today} />
+    </>
+  );
+}
+
+function Charts({ trend, today }: Props) {
+  // The weeks start below the fold, so the first frame does not wait for them.
+  const isPastFirstFrame = useDeferredValue(true, false);
+  return (
+    <>
+      <Days trend={trend} />
+      {isPastFirstFrame && <Weeks trend={trend} today={today} />}
     </>
   );
 }
@@ -71,8 +92,8 @@ function Charts({ trend: { days, weeks }, today }: { trend: Trend; today: Day })
 export function Trends() {
   const today = useAppSelector(selectToday);
   const thisWeek = useAppSelector(selectThisWeek);
-  // One week more than is charted, since the days count back from today and not from Sunday.
-  const read = useWeeks(useMemo(() => weeksAround(thisWeek, STATS_WEEKS, 0), [thisWeek]));
+
+  const read = useWeeks(useMemo(() => weeksForStats(thisWeek), [thisWeek]));
   const trend = useMemo(() => read.entries && trendOf(read.entries, today), [read.entries, today]);
 
   if (!trend) return <Unread {...read} />;

@@ -8,6 +8,9 @@ import { usePalette } from './palette';
 
 export type IconName = ComponentProps<typeof Ionicons>['name'];
 
+/** Otherwise each icon on the first screen is drawn twice: without its font, then with it. */
+export const loadIconFont = () => Ionicons.loadFont();
+
 interface Props {
   name: IconName;
   tone?: Tone;
