@@ -21,7 +21,7 @@ const phone = (platform) => ({
   resolver: 'react-native-worklets/jest/resolver',
   moduleNameMapper: {
     // As Metro does. Only the library's source has its gestures turned into worklets.
-    '/ReanimatedSwipeable$':
+    '^react-native-gesture-handler/ReanimatedSwipeable$':
       '<rootDir>/node_modules/react-native-gesture-handler/src/components/ReanimatedSwipeable',
     ...shared.moduleNameMapper,
   },

@@ -11,4 +11,10 @@ config.transformer.getTransformOptions = async (...args) => {
   return { ...options, transform: { ...options.transform, inlineRequires: true } };
 };
 
+// Metro would take this package's CommonJS build, and with it second copies of two libraries.
+const FORM_RESOLVER = '@hookform/resolvers/valibot';
+const formResolverModule = require.resolve(FORM_RESOLVER).replace(/\.js$/, '.mjs');
+config.resolver.resolveRequest = (context, name, platform) =>
+  context.resolveRequest(context, name === FORM_RESOLVER ? formResolverModule : name, platform);
+
 module.exports = config;

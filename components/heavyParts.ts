@@ -3,3 +3,4 @@
 export { BarsChart } from './stats/BarsChart';
 export { Sheet } from './ui/Sheet';
 export { SwipeToDelete } from './ui/SwipeToDelete';
+export { GestureHandlerRootView as GestureRoot } from 'react-native-gesture-handler';

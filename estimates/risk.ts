@@ -26,10 +26,15 @@ export interface Risk {
   bands: RiskBands;
 }
 
+const BANDS = {
+  female: { elevated: 7, high: 12, isLoweredByAge: false },
+  other: { elevated: 14, high: 24, isLoweredByAge: false },
+  older: { elevated: 7, high: 24, isLoweredByAge: true },
+};
+
 function bandsFor({ sex, ageYears }: Body): RiskBands {
-  if (sex === 'female') return { elevated: 7, high: 12, isLoweredByAge: false };
-  const isOlder = ageYears !== null && ageYears >= OLDER_FROM_AGE;
-  return { elevated: isOlder ? 7 : 14, high: 24, isLoweredByAge: isOlder };
+  if (sex === 'female') return BANDS.female;
+  return ageYears !== null && ageYears >= OLDER_FROM_AGE ? BANDS.older : BANDS.other;
 }
 
 export const bingeDrinks = ({ sex }: Body): number => (sex === 'female' ? 4 : 5);

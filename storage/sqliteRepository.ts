@@ -5,6 +5,8 @@ import { columnsOf, fromStored, keyColumn, type StoredRow, TABLES, toStored } fr
 
 // Only the names of tables and columns are written into SQL. Every value is bound.
 
+const EMPTY_LOG = 'PRAGMA wal_checkpoint(TRUNCATE)';
+
 const LAST_OF_EACH_TYPE = `
   WHERE rowid IN (
     SELECT (
@@ -14,6 +16,16 @@ const LAST_OF_EACH_TYPE = `
   )`;
 
 export function sqliteRepository(database: SQLiteDatabase): Repository {
+  let logEmptied = Promise.resolve();
+
+  // The write-ahead log makes a save quick, but would keep deleted text. So it is emptied after each
+  // transaction, while the screen is already drawing. A failure is made up for by the next one.
+  async function transaction(work: () => Promise<void>) {
+    await logEmptied;
+    await database.withTransactionAsync(work);
+    logEmptied = database.execAsync(EMPTY_LOG).catch(() => {});
+  }
+
   async function select<T extends Table>(table: T, where = '', values: string[] = []) {
     const sql = `SELECT ${columnsOf(table).join()} FROM ${table} ${where} ORDER BY rowid`;
     return fromStored(table, await database.getAllAsync<StoredRow>(sql, values));
@@ -45,14 +57,14 @@ export function sqliteRepository(database: SQLiteDatabase): Repository {
 
     lastServings: () => select('entries', LAST_OF_EACH_TYPE),
 
-    transaction: (work) => database.withTransactionAsync(work),
+    transaction,
 
     async erase() {
-      await database.withTransactionAsync(() =>
+      await transaction(() =>
         database.execAsync(TABLES.map((table) => `DELETE FROM ${table}`).join(';')),
       );
       // The rows are gone and overwritten by now, so a full disk here must not report otherwise.
-      await database.execAsync('VACUUM').catch(() => {});
+      await logEmptied.then(() => database.execAsync(`VACUUM; ${EMPTY_LOG}`)).catch(() => {});
     },
   };
 }

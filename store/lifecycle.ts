@@ -67,7 +67,11 @@ export const watchTime =
 export const deleteAllData = (): Write =>
   orToast(async (dispatch, _getState, { withDatabase }) => {
     try {
-      await withDatabase((repository) => repository.erase());
+      await withDatabase(async (repository) => {
+        await repository.erase();
+        // Before the next task's turn, which could otherwise write the old diary's feedback back.
+        dispatch(diaryClosed());
+      });
     } catch {
       return false;
     }

@@ -21,8 +21,8 @@ const MAX_RECENT_PILLS = 4;
 /** Remembers only its latest result, so the minutes that pass leave nothing behind. */
 const derive = createSelectorCreator(lruMemoize);
 
-/** Also keeps the same list while its items are the same, so that nothing redraws for it. */
-const deriveList = createSelectorCreator({
+/** Also keeps the same list or object while its contents are the same, so that nothing redraws for it. */
+const deriveStable = createSelectorCreator({
   memoize: lruMemoize,
   memoizeOptions: { resultEqualityCheck: shallowEqual },
 });
@@ -59,7 +59,7 @@ export const selectTickedMedicines = derive(
   (ticks) => MEDICINES.filter(({ id }) => ticks.some(({ medicineId }) => medicineId === id)),
 );
 
-const selectRecentWeeks = deriveList(
+const selectRecentWeeks = deriveStable(
   [(state: RootState) => state.entries.weeks, selectThisWeek],
   (weeks, thisWeek) => weeksForEstimates(thisWeek).map((week) => weeks[week]),
 );
@@ -69,21 +69,21 @@ const selectRecentEntries = derive([selectRecentWeeks], (weeks) =>
 );
 
 export const selectSessions = derive([selectRecentEntries, selectProfile, selectNow], sessionsOf);
-export const selectBac = derive([selectSessions, selectNow], bacAt);
-export const selectRisk = derive([selectRecentEntries, selectProfile, selectNow], assessRisk);
+export const selectBac = deriveStable([selectSessions, selectNow], bacAt);
+export const selectRisk = deriveStable([selectRecentEntries, selectProfile, selectNow], assessRisk);
 
 export const selectWeekProgress = derive(
   [selectRecentEntries, selectProfile, selectGoal, selectToday],
   weekProgress,
 );
 
-export const selectTodaysEntries = deriveList(
+export const selectTodaysEntries = deriveStable(
   [selectRecentEntries, selectToday],
   (entries, today) => newestFirst(entriesOnDays(entries, today)),
 );
 
 /** The running session's drinks from other days. They are listed on Today but not in its totals. */
-export const selectCarriedEntries = deriveList(
+export const selectCarriedEntries = deriveStable(
   [selectSessions, selectNow, selectToday],
   (sessions, now, today) =>
     entriesOf(runningSession(sessions, now))
@@ -104,7 +104,7 @@ export const selectSituation = derive(
     situationOf({ entries, sessions, profile, goal, takesMedicine: medicines.length > 0 }, now),
 );
 
-export const selectOpenCards = deriveList(
+export const selectOpenCards = deriveStable(
   [selectSituation, (state: RootState) => state.records.feedbackEvents],
   openCards,
 );

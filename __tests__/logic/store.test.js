@@ -10,8 +10,11 @@ import {
   selectCarriedEntries,
   selectDrinkTypes,
   selectNow,
+  selectOpenCards,
   selectRepeats,
+  selectRisk,
   selectTodaysEntries,
+  selectWeekProgress,
 } from '@/store/selectors';
 import { setMedicineTicked } from '@/store/settings';
 import { loadWeeks } from '@/store/weeks';
@@ -98,6 +101,26 @@ describe('with years of entries', () => {
       diary.run(weeksHidden([week]));
     }
   });
+});
+
+test('a minute changes the estimate, and nothing else that a screen draws', async () => {
+  const diary = await openTestDiary();
+  await diary.setGoal(5);
+  await diary.logBeers(6);
+  const drawn = [
+    selectBac,
+    selectCarriedEntries,
+    selectOpenCards,
+    selectRepeats,
+    selectRisk,
+    selectTodaysEntries,
+    selectWeekProgress,
+  ];
+  const before = drawn.map(diary.read);
+  await diary.goTo('20:01');
+  expect(drawn.filter((selector, index) => diary.read(selector) !== before[index])).toEqual([
+    selectBac,
+  ]);
 });
 
 test('after midnight the running session is listed apart from today', async () => {

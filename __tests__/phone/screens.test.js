@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import { act, screen } from 'expo-router/testing-library';
 import { AccessibilityInfo, AppState, BackHandler } from 'react-native';
 
@@ -158,13 +159,14 @@ test('a diary that will not open offers a retry, and is erased only after confir
 });
 
 test('entries that cannot be read say so, and can be read again', async () => {
-  const { repository } = await launch({ entries: [beer('2026-11-01T20:00')] });
+  const { repository } = await launch({ entries: [beer('2026-06-01T20:00')] });
   const reading = jest.spyOn(repository, 'entriesBetween').mockRejectedValue(new Error('I/O'));
-  await openTab('Stats');
+  act(() => router.push('/day?date=2026-06-01'));
+  await settle();
   expect(screen.getByText('Could not read these entries')).toBeOnTheScreen();
   reading.mockRestore();
   await press('Try again');
-  expect(screen.getByText('Weekly totals')).toBeOnTheScreen();
+  expect(byId('entry-row')).toBeOnTheScreen();
 });
 
 test('a crash shows the error screen, and Try again brings the app back', async () => {

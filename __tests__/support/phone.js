@@ -2,6 +2,7 @@ import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, renderRouter, screen } from 'expo-router/testing-library';
 import { Platform } from 'react-native';
 
+import { PRESETS } from '@/constants/drinks';
 import { clock } from '@/device/clock';
 import { deviceServices } from '@/store/services';
 
@@ -51,7 +52,7 @@ export async function launch({
   const services = standInServices(clock);
   Object.assign(deviceServices, services);
   if (who) await services.repository.put('profile', who);
-  for (const [table, rows] of Object.entries(tables)) {
+  for (const [table, rows] of Object.entries({ drinkTypes: PRESETS, ...tables })) {
     for (const row of rows) await services.repository.put(table, row);
   }
   prepare?.(services);
@@ -85,7 +86,7 @@ export async function pickTime(label, date) {
     await press(new RegExp(`^${label}, `));
     const [dialog] = DateTimePickerAndroid.open.mock.lastCall;
     expect(dialog.mode).toBe('time');
-    act(() => dialog.onValueChange({}, date));
+    await act(async () => dialog.onValueChange({}, date));
   }
   await settle();
 }

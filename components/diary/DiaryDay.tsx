@@ -28,11 +28,17 @@ const DeletableRow = memo(function DeletableRow({ entry, day }: { entry: DrinkEn
   const dispatch = useAppDispatch();
   const confirmDeletion = useConfirmDeletion();
   const parts = useHeavyParts();
-  const row = <EntryRow entry={entry} listDay={day} />;
+
   async function askAndDelete() {
     if (await confirmDeletion(entry)) await dispatch(orToast(deleteEntry(entry)));
   }
-  return parts ? <parts.SwipeToDelete onDelete={askAndDelete}>{row}</parts.SwipeToDelete> : row;
+  return (
+    parts && (
+      <parts.SwipeToDelete onDelete={askAndDelete}>
+        <EntryRow entry={entry} listDay={day} />
+      </parts.SwipeToDelete>
+    )
+  );
 });
 
 function DayEntries({ day, around }: { day: Day; around: DrinkEntry[] }) {
@@ -84,12 +90,19 @@ function AddToDay({ day }: { day: Day }) {
 }
 
 export function DiaryDay({ day }: { day: Day }) {
+  const parts = useHeavyParts();
   const weeks = useWeeks(useMemo(() => weeksForEstimates(weekOf(day)), [day]));
   return (
     <StackPage title={formatDayInFull(day)} isList footer={<AddToDay day={day} />}>
-      <Column fills>
-        {weeks.entries ? <DayEntries day={day} around={weeks.entries} /> : <Unread {...weeks} />}
-      </Column>
+      {parts && weeks.entries ? (
+        <parts.GestureRoot>
+          <DayEntries day={day} around={weeks.entries} />
+        </parts.GestureRoot>
+      ) : (
+        <Column fills>
+          <Unread {...weeks} />
+        </Column>
+      )}
     </StackPage>
   );
 }

@@ -46,7 +46,7 @@ export function EntryEditor({ editing, isOpen }: { editing: Editing; isOpen: boo
         ...args,
       ),
   });
-  const { isDirty, isSubmitting } = formState;
+  const { isDirty } = formState;
 
   const submit = handleSubmit(async (values) => {
     if (!(await isSizeRight(values)) || !(await save(saveEntry(draft, values)))) return;
@@ -61,9 +61,8 @@ export function EntryEditor({ editing, isOpen }: { editing: Editing; isOpen: boo
   }
 
   const requestClose = useCallback(async () => {
-    if (isSubmitting) return;
     if (!isDirty || (await confirm(DISCARD_CHANGES))) dispatch(editorClosed());
-  }, [confirm, dispatch, isDirty, isSubmitting]);
+  }, [confirm, dispatch, isDirty]);
   const onGone = useCallback(() => dispatch(editorGone()), [dispatch]);
 
   return (
@@ -78,7 +77,7 @@ export function EntryEditor({ editing, isOpen }: { editing: Editing; isOpen: boo
         footer={
           <>
             <SaveFailure isShown={hasFailed} />
-            <Button testID="save-entry" label="Save" onPress={() => isSubmitting || submit()} />
+            <Button testID="save-entry" label="Save" onPress={submit} />
           </>
         }
       >

@@ -1,4 +1,4 @@
-import { router, Stack } from 'expo-router';
+import { DefaultTheme, router, Stack, ThemeProvider } from 'expo-router';
 import { hide as hideSplash } from 'expo-splash-screen';
 import { memo, useEffect } from 'react';
 import { View } from 'react-native';
@@ -6,6 +6,7 @@ import { View } from 'react-native';
 import { EntryEditorHost } from '@/components/drinks/EntryEditorHost';
 import { outOfReach } from '@/components/ui/accessibility';
 import { layout } from '@/components/ui/layout';
+import { usePalette } from '@/components/ui/palette';
 import { loadHeavyParts } from '@/components/useHeavyParts';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { watchTime } from '@/store/lifecycle';
@@ -18,16 +19,20 @@ import { ToastHost } from './ToastHost';
 
 const Screens = memo(function Screens() {
   const hasAccepted = useAppSelector(selectHasAccepted);
+  // The navigators' own ground shows during a transition.
+  const colors = { ...DefaultTheme.colors, background: usePalette().page };
   return (
-    <Stack screenOptions={{ headerShown: false }}>
-      {/* Every other route is inside this group, so no link gets past the disclaimer. */}
-      <Stack.Protected guard={hasAccepted}>
-        <Stack.Screen name="(accepted)" />
-      </Stack.Protected>
-      <Stack.Protected guard={!hasAccepted}>
-        <Stack.Screen name="onboarding" />
-      </Stack.Protected>
-    </Stack>
+    <ThemeProvider value={{ ...DefaultTheme, colors }}>
+      <Stack screenOptions={{ headerShown: false }}>
+        {/* Every other route is inside this group, so no link gets past the disclaimer. */}
+        <Stack.Protected guard={hasAccepted}>
+          <Stack.Screen name="(accepted)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!hasAccepted}>
+          <Stack.Screen name="onboarding" />
+        </Stack.Protected>
+      </Stack>
+    </ThemeProvider>
   );
 });
 

@@ -46,19 +46,23 @@ const Header = memo(function Header() {
   );
 });
 
+const EntryCell = memo(function EntryCell({ item, ...place }: Cell<DrinkEntry>) {
+  return (
+    <ListCell {...place}>
+      <EntryRow entry={item} listDay={useAppSelector(selectToday)} />
+    </ListCell>
+  );
+});
+
+const renderCell: ListRenderItem<Cell<DrinkEntry>> = ({ item }) => <EntryCell {...item} />;
+
 export function TodayList() {
-  const today = useAppSelector(selectToday);
   const todays = useAppSelector(selectTodaysEntries);
   const carried = useAppSelector(selectCarriedEntries);
   const clearance = useTabBarClearance() + DOCK_HEIGHT + space.md;
   const cells = useMemo(
     () => [...cellsOf('Today’s drinks', todays), ...cellsOf('Also in this session', carried)],
     [todays, carried],
-  );
-  const renderCell: ListRenderItem<Cell<DrinkEntry>> = ({ item: { item, heading, isLast } }) => (
-    <ListCell heading={heading} isLast={isLast}>
-      <EntryRow entry={item} listDay={today} />
-    </ListCell>
   );
   return (
     <FlatList

@@ -1,6 +1,5 @@
 import { type PropsWithChildren, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Swipeable, { type SwipeableMethods } from 'react-native-gesture-handler/ReanimatedSwipeable';
 
 import { space } from '@/constants/theme';
@@ -11,7 +10,7 @@ import { usePalette } from './palette';
 import { Tap } from './Tap';
 import { Words } from './Words';
 
-/** A shortcut only: whatever it wraps must offer another way to delete. */
+/** Goes inside a `GestureRoot`. It is a shortcut: what it wraps must offer Delete too. */
 export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDelete(): void }>) {
   const { danger, sheet } = usePalette();
   const swipeable = useRef<SwipeableMethods>(null);
@@ -34,23 +33,20 @@ export function SwipeToDelete({ onDelete, children }: PropsWithChildren<{ onDele
   );
 
   return (
-    <GestureHandlerRootView style={styles.root}>
-      <Swipeable
-        ref={swipeable}
-        overshootRight={false}
-        renderRightActions={action}
-        onSwipeableOpenStartDrag={() => setIsOpen(true)}
-        onSwipeableClose={() => setIsOpen(false)}
-      >
-        {/* A drag must not end as a tap on the row. */}
-        <View style={[{ backgroundColor: sheet }, isOpen && styles.shut]}>{children}</View>
-      </Swipeable>
-    </GestureHandlerRootView>
+    <Swipeable
+      ref={swipeable}
+      overshootRight={false}
+      renderRightActions={action}
+      onSwipeableOpenStartDrag={() => setIsOpen(true)}
+      onSwipeableClose={() => setIsOpen(false)}
+    >
+      {/* A drag must not end as a tap on the row. */}
+      <View style={[{ backgroundColor: sheet }, isOpen && styles.shut]}>{children}</View>
+    </Swipeable>
   );
 }
 
 const styles = StyleSheet.create({
-  root: { flexGrow: 0 },
   action: { paddingHorizontal: space.lg },
   shut: { pointerEvents: 'box-only' },
 });

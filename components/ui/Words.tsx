@@ -1,8 +1,8 @@
 import { StyleSheet, Text, type TextProps } from 'react-native';
 
-import { type Tone, typeScale } from '@/constants/theme';
+import { type Palette, palettes, type Tone, typeScale } from '@/constants/theme';
 
-import { usePalette } from './palette';
+import { useScheme } from './palette';
 
 interface Props extends TextProps {
   variant?: keyof typeof typeScale;
@@ -20,12 +20,12 @@ export function Words({
   style,
   ...rest
 }: Props) {
-  const color = usePalette()[tone];
+  const ink = inks[useScheme()][tone];
   return (
     <Text
       {...(level && { role: 'heading', 'aria-level': level })}
       {...rest}
-      style={[styles.base, variants[variant], isCentred && styles.centred, { color }, style]}
+      style={[styles.base, variants[variant], isCentred && styles.centred, ink, style]}
     />
   );
 }
@@ -36,6 +36,13 @@ export const SectionLabel = (props: Props) => (
   <Words variant="label" tone="muted" level={2} {...props} />
 );
 
+// Text is most of every screen, and a registered style is much cheaper than an inline one on the web.
+const inksOf = (palette: Palette) =>
+  StyleSheet.create(
+    Object.fromEntries(Object.entries(palette).map(([name, color]) => [name, { color }])),
+  );
+
+const inks = { light: inksOf(palettes.light), dark: inksOf(palettes.dark) };
 const variants = StyleSheet.create(typeScale);
 const styles = StyleSheet.create({
   base: { flexShrink: 1, minWidth: 0, fontVariant: ['tabular-nums'] },

@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 
 import type { Write } from '@/store/commit';
 import { useAppDispatch } from '@/store/hooks';
@@ -7,9 +7,14 @@ import { useAppDispatch } from '@/store/hooks';
 export function useSaving() {
   const dispatch = useAppDispatch();
   const [hasFailed, setHasFailed] = useState(false);
+  const isSaving = useRef(false);
   async function save(write: Write): Promise<boolean> {
+    // On a slow disk, a second tap must not save again or leave the screen twice.
+    if (isSaving.current) return false;
+    isSaving.current = true;
     setHasFailed(false);
     const isWritten = await dispatch(write);
+    isSaving.current = false;
     setHasFailed(!isWritten);
     return isWritten;
   }

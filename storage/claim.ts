@@ -1,4 +1,0 @@
-export const LOCKING_MODE = 'NORMAL';
-
-/** A phone runs one copy of the app, so the database is always its own. */
-export async function claimDatabase(): Promise<void> {}

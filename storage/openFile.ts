@@ -1,0 +1,3 @@
+export { openDatabaseAsync as openFile } from 'expo-sqlite';
+
+export const LOCKING_MODE = 'NORMAL';
