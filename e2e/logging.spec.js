@@ -127,6 +127,14 @@ test('a huge entry is questioned; above 4‰ there is first aid and no zero time
   await expect(app.text('First aid for alcohol poisoning')).toBeVisible();
 });
 
+test('on a small phone a warning and the pills are both in view', async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.openWith({ entries: [{ ...EARLIER, quantity: 12 }] });
+  await expect(app.id('repeat-drink')).toBeInViewport();
+  const warning = await app.text('First aid for alcohol poisoning').boundingBox();
+  expect(warning.y + warning.height).toBeLessThan((await app.id('add-drink').boundingBox()).y - 50);
+});
+
 test('Today follows the clock through midnight, with last night apart from the totals', async ({
   app,
   page,
@@ -226,7 +234,7 @@ test('the day chart opens at today and gives a value on tap', async ({ app, page
   await app.tab('Stats');
   const chart = page.getByRole('img', { name: /per day/ });
   await chart.scrollIntoViewIfNeeded();
-  const monday = chart.locator('rect:not([fill-opacity])[rx="4"]').first();
+  const monday = chart.locator('rect[fill-opacity]').first();
   await expect(monday).toBeInViewport();
   const { x, y, width } = await monday.boundingBox();
   await page.mouse.click(x + width / 2, y + 5);

@@ -36,8 +36,7 @@ export function BacChart({ curve, now, summary, clockShift = 0 }: Props) {
 
   const x = (at: number) =>
     PLOT.left + ((at - from) / (curve.to - from || 1)) * (right - PLOT.left);
-  const y = (level: number) =>
-    PLOT.bottom - (Math.min(level, top) / top) * (PLOT.bottom - PLOT.top);
+  const y = (level: number) => PLOT.bottom - (level / top) * (PLOT.bottom - PLOT.top);
   const through = (points: CurvePoint[], figure: keyof Levels) =>
     points.map((point) => `${x(point.at).toFixed(1)},${y(point[figure]).toFixed(1)}`).join(' ');
 

@@ -19,8 +19,8 @@ import { size, space } from '@/constants/theme';
 import { useAppDispatch } from '@/store/hooks';
 import { toastHidden } from '@/store/overlaysSlice';
 
+import { useTabBarClearance } from './clearance';
 import { goBack } from './goBack';
-import { useTabBarClearance } from './TabBar';
 
 /** The ground of every screen: clear of the status bar, and out of reach while another is in front. */
 export function Page({ children }: PropsWithChildren) {

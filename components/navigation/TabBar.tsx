@@ -1,7 +1,6 @@
 import { BlurView } from 'expo-blur';
 import type { BottomTabBarProps } from 'expo-router/js-tabs';
 import { Platform, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { Icon } from '@/components/ui/Icon';
 import { layout } from '@/components/ui/layout';
@@ -17,11 +16,8 @@ const TABS = [
   { route: 'settings', label: 'Settings', icon: 'settings' },
 ] as const;
 
-/** How much of the bottom of the screen the bar covers. */
-export const useTabBarClearance = () => useSafeAreaInsets().bottom + space.sm + size.bar;
-
 export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
-  const { sheet, border } = usePalette();
+  const { sheet, outline } = usePalette();
   const isBlurred = Platform.OS === 'ios';
   const current = state.routes[state.index]?.name;
   return (
@@ -31,7 +27,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps) {
         style={[
           layout.line,
           styles.pill,
-          { borderColor: border },
+          { borderColor: `${outline}55` },
           !isBlurred && { backgroundColor: sheet },
         ]}
       >

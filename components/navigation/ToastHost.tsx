@@ -12,7 +12,7 @@ import { undoEntry } from '@/store/entries';
 import { useAppDispatch, useAppSelector } from '@/store/hooks';
 import { type Toast, toastHidden } from '@/store/overlaysSlice';
 
-import { useTabBarClearance } from './TabBar';
+import { useDockClearance } from './clearance';
 
 const PLAIN_MS = 4000;
 const WITH_UNDO_MS = 8000;
@@ -23,7 +23,7 @@ function ToastBar({ toast }: { toast: Toast }) {
   const palette = usePalette();
   const announced = useAnnouncement(message);
   // Above the tab bar and Today's row of drinks, so that it never takes a tap meant for them.
-  const bottom = useTabBarClearance() + size.bar + space.md;
+  const bottom = useDockClearance();
 
   useEffect(() => {
     const timer = setTimeout(() => dispatch(toastHidden()), toast.undoes ? WITH_UNDO_MS : PLAIN_MS);

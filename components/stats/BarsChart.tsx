@@ -73,21 +73,28 @@ export const BarsChart = memo(function BarsChart({
     const heightOf = (amount: number) => (amount / top) * column.height;
     const value = bars[column.dataIndex]?.value ?? 0;
     const height = Math.max(heightOf(value), MIN_VISIBLE_BAR);
-    const frame = { x: column.x, width: column.width, rx: 4 };
+    const isSelected = column.dataIndex === selected;
     const goalY = column.baselineY - heightOf(goal ?? 0);
     return (
       <>
-        {column.dataIndex === selected && (
+        {value > 0 && (
           <Rect
-            {...frame}
-            y={column.y}
-            height={column.height}
+            x={column.x}
+            y={column.baselineY - height}
+            width={column.width}
+            height={height}
+            rx={4}
             fill={palette.data}
-            fillOpacity={0.16}
+            fillOpacity={isSelected ? 1 : 0.7}
           />
         )}
-        {value > 0 && (
-          <Rect {...frame} y={column.baselineY - height} height={height} fill={palette.data} />
+        {isSelected && (
+          <Circle
+            cx={column.x + column.width / 2}
+            cy={column.baselineY + 5}
+            r={3}
+            fill={palette.text}
+          />
         )}
         {goal !== undefined && column.dataIndex === bars.length - 1 && (
           <Line

@@ -27,7 +27,7 @@ export const MedicineBanner = memo(function MedicineBanner() {
       <Notice
         tone="caution"
         icon="medical-outline"
-        text={`${countOf(count, 'medicine')} ticked: take care with alcohol`}
+        text={`${countOf(count, 'medicine')} ticked: alcohol can be harmful`}
         trailing={<Icon name="chevron-forward" tone="caution" size={18} />}
       />
     </Tap>

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { memo } from 'react';
+import type { PropsWithChildren } from 'react';
 
 import { BacChart } from '@/components/estimate/BacChart';
 import { BacFigure, UpperLine } from '@/components/estimate/BacFigure';
@@ -39,7 +39,7 @@ function upperText({ upperPerMille, upperZeroAt }: Bac, today: Day): string | nu
 }
 
 /** The only part of Today that changes every minute. */
-function LiveEstimate() {
+function LiveEstimate({ children }: PropsWithChildren) {
   const now = useAppSelector(selectNow);
   const today = useAppSelector(selectToday);
   const bac = useAppSelector(selectBac);
@@ -55,16 +55,18 @@ function LiveEstimate() {
         <BacFigure label="Blood alcohol" perMille={bac.perMille} testID="bac" />
         {zero && <Words testID="zero-time">{zero}</Words>}
       </Column>
+      {children}
       {curve && <BacChart curve={curve} now={now} summary={summary.filter(Boolean).join('. ')} />}
       {upper && <UpperLine testID="upper-bac">{upper}</UpperLine>}
     </>
   );
 }
 
-export const BacCard = memo(function BacCard() {
+/** `children` go between the figure and the chart. */
+export function BacCard({ children }: PropsWithChildren) {
   return (
     <Card style={{ paddingBottom: space.xs }}>
-      <LiveEstimate />
+      <LiveEstimate>{children}</LiveEstimate>
       <Column gap="none">
         <Divider />
         <DetailPrompt />
@@ -77,4 +79,4 @@ export const BacCard = memo(function BacCard() {
       </Column>
     </Card>
   );
-});
+}

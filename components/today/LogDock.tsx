@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 
-import { useTabBarClearance } from '@/components/navigation/TabBar';
+import { useTabBarClearance } from '@/components/navigation/clearance';
 import { Icon } from '@/components/ui/Icon';
 import { layout, Line } from '@/components/ui/layout';
 import { usePalette } from '@/components/ui/palette';
@@ -11,8 +11,6 @@ import { Tap } from '@/components/ui/Tap';
 import { corner, floatingShadow, size, space } from '@/constants/theme';
 
 import { RepeatPills } from './RepeatPills';
-
-export const DOCK_HEIGHT = size.bar + space.md;
 
 /** Both ways to log a drink, under the thumb, however many cards are above them. */
 export const LogDock = memo(function LogDock() {

@@ -1,44 +1,52 @@
 import { memo, useMemo } from 'react';
-import { FlatList, type ListRenderItem } from 'react-native';
+import { FlatList, type ListRenderItem, useWindowDimensions } from 'react-native';
 
 import { EntryRow } from '@/components/diary/EntryRow';
 import { TotalsCard } from '@/components/diary/TotalsCard';
+import { useDockClearance } from '@/components/navigation/clearance';
 import { scrollProps, TabTitle } from '@/components/navigation/Page';
-import { useTabBarClearance } from '@/components/navigation/TabBar';
 import { WeekProgressCard } from '@/components/settings/WeekProgressCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/layout';
 import { type Cell, cellsOf, ListCell, listProps } from '@/components/ui/ListCell';
 import { space } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
+import type { RootState } from '@/store/reducer';
 import { selectCarriedEntries, selectToday, selectTodaysEntries } from '@/store/selectors';
 import type { DrinkEntry } from '@/types/model';
 
 import { FeedbackCards, MedicineBanner } from './Alerts';
 import { BacCard } from './BacCard';
-import { DOCK_HEIGHT } from './LogDock';
+
+const selectIsCarrying = (state: RootState) => selectCarriedEntries(state).length > 0;
 
 function DayTotals() {
   const entries = useAppSelector(selectTodaysEntries);
-  return entries.length > 0 && <TotalsCard entries={entries} />;
+  const label = useAppSelector(selectIsCarrying) ? 'Since midnight' : undefined;
+  return entries.length > 0 && <TotalsCard label={label} entries={entries} />;
 }
 
 function NoDrinksYet() {
   const isEmpty = useAppSelector((state) => selectTodaysEntries(state).length === 0);
-  const isCarrying = useAppSelector((state) => selectCarriedEntries(state).length > 0);
+  const isCarrying = useAppSelector(selectIsCarrying);
   const hint = isCarrying
     ? 'The estimate comes from the drinks below, which count for their own day.'
     : 'If you have one, tap + to add it.';
   return isEmpty && <EmptyState icon="moon-outline" title="No drinks logged today." hint={hint} />;
 }
 
+/** Below this, a warning under the whole estimate card would be hidden behind the dock. */
+const ROOMY_HEIGHT = 740;
+
 const Header = memo(function Header() {
+  const { height, fontScale } = useWindowDimensions();
+  const isRoomy = height / fontScale >= ROOMY_HEIGHT;
   return (
     <Column gap="md">
       <TabTitle title="Today" />
       <MedicineBanner />
-      <BacCard />
-      <FeedbackCards />
+      <BacCard>{!isRoomy && <FeedbackCards />}</BacCard>
+      {isRoomy && <FeedbackCards />}
       <DayTotals />
       <WeekProgressCard />
       <NoDrinksYet />
@@ -59,7 +67,7 @@ const renderCell: ListRenderItem<Cell<DrinkEntry>> = ({ item }) => <EntryCell {.
 export function TodayList() {
   const todays = useAppSelector(selectTodaysEntries);
   const carried = useAppSelector(selectCarriedEntries);
-  const clearance = useTabBarClearance() + DOCK_HEIGHT + space.md;
+  const clearance = useDockClearance() + space.md;
   const cells = useMemo(
     () => [...cellsOf('Today’s drinks', todays), ...cellsOf('Also in this session', carried)],
     [todays, carried],

@@ -54,7 +54,7 @@ export function SearchInput({ label, ...rest }: InputProps & { label: string }) 
     <Input
       role="searchbox"
       aria-label={label}
-      placeholder={label}
+      placeholder="Search"
       autoCapitalize="none"
       clearButtonMode="while-editing"
       enterKeyHint="search"

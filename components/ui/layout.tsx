@@ -1,4 +1,4 @@
-import { StyleSheet, View, type ViewProps } from 'react-native';
+import { PixelRatio, StyleSheet, View, type ViewProps } from 'react-native';
 
 import { size, space } from '@/constants/theme';
 
@@ -49,7 +49,7 @@ export const layout = StyleSheet.create({
   /** One centred column in a wide window. */
   column: { width: '100%', maxWidth: size.column, alignSelf: 'center' },
   /** Shares a wrapping line with a sibling for as long as both fit. */
-  half: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  half: { flexGrow: 1, flexShrink: 1, flexBasis: 130 * PixelRatio.getFontScale() },
   divider: { height: StyleSheet.hairlineWidth, opacity: 0.35 },
   seeThrough: { pointerEvents: 'box-none' },
   untouchable: { pointerEvents: 'none' },
