@@ -2,7 +2,7 @@ import type { Goal } from '@/types/model';
 import type { Reminder } from '@/types/notifier';
 
 export const SUMMARY_ID = 'weekly-summary';
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 
 // These show on the lock screen, so they name no amount, drink or medicine.
 const SUMMARY = { title: 'Your week', body: 'Your weekly summary is ready.' };

@@ -138,4 +138,4 @@ const test = base.extend({
   app: ({ page }, run) => run(new App(page)),
 });
 
-module.exports = { App, beer, EVENING, expect, goal, LAGER, MALE_80, test };
+module.exports = { App, beer, expect, goal, LAGER, MALE_80, test };

@@ -90,4 +90,4 @@ async function tour(app, look) {
   }
 }
 
-module.exports = { FILLED_DIARY, tour };
+module.exports = { tour };
