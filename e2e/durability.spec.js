@@ -85,6 +85,20 @@ const WRITES = {
     unsaved: (app) => expect(app.field('Name')).toHaveValue('Mine'),
     sql: 'SELECT count(*) FROM drinkTypes WHERE NOT isPreset',
   },
+  'a deleted drink type': {
+    prepare: async (app) => {
+      await app.id('add-drink').click();
+      await app.button('Copy Mild beer').click();
+      await app.button('Save').click();
+      await app.button('Edit Mild beer').click();
+    },
+    act: async (app) => {
+      await app.button('Delete drink type').click();
+      await app.answer('Delete');
+    },
+    unsaved: (app) => expect(app.field('Name')).toHaveValue('Mild beer'),
+    sql: 'SELECT count(deletedAt) FROM drinkTypes',
+  },
   'the profile': {
     prepare: async (app) => {
       await app.openSetting('Profile');

@@ -15,7 +15,7 @@ import { type Toast, toastHidden } from '@/store/overlaysSlice';
 import { useDockClearance } from './clearance';
 
 const PLAIN_MS = 4000;
-const WITH_UNDO_MS = 8000;
+const WITH_UNDO_MS = 6000;
 
 function ToastBar({ toast }: { toast: Toast }) {
   const { message, isError, undoes } = toast;

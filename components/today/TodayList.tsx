@@ -9,7 +9,7 @@ import { WeekProgressCard } from '@/components/settings/WeekProgressCard';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { Column } from '@/components/ui/layout';
 import { type Cell, cellsOf, ListCell, listProps } from '@/components/ui/ListCell';
-import { space } from '@/constants/theme';
+import { size, space } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/reducer';
 import { selectCarriedEntries, selectToday, selectTodaysEntries } from '@/store/selectors';
@@ -67,7 +67,8 @@ const renderCell: ListRenderItem<Cell<DrinkEntry>> = ({ item }) => <EntryCell {.
 export function TodayList() {
   const todays = useAppSelector(selectTodaysEntries);
   const carried = useAppSelector(selectCarriedEntries);
-  const clearance = useDockClearance() + space.md;
+  // Room for a toast too, so that the last row can always be scrolled out from under one.
+  const clearance = useDockClearance() + size.control + space.sm;
   const cells = useMemo(
     () => [...cellsOf('Today’s drinks', todays), ...cellsOf('Also in this session', carried)],
     [todays, carried],
