@@ -210,6 +210,27 @@ test('closed or reloaded at 50 moments during a save, the diary keeps what it sh
   expect(await withDatabase(app.page, check)).toEqual(['ok', stored]);
 });
 
+test('text deleted just before the app is closed is gone from the files after the next start', async ({
+  app,
+  page,
+}) => {
+  await app.openWith({ entries: [beer('2027-01-06T19:00:00+02:00', { nameSnapshot: 'Secret' })] });
+  // Stops the app where it would empty the write-ahead log.
+  await page.evaluate(() => {
+    const { postMessage } = Worker.prototype;
+    Worker.prototype.postMessage = function (message) {
+      if (!message.data?.source?.includes('wal_checkpoint')) postMessage.call(this, message);
+    };
+  });
+  await app.id('entry-row').click();
+  await app.button('Delete entry').click();
+  await app.answer('Delete');
+  await expect(app.id('entry-row')).toHaveCount(0);
+  await app.restart();
+  await expect(app.id('entry-row')).toHaveCount(0);
+  expect(await storedText(page)).not.toContain('Secret');
+});
+
 test('a second tab is told that the diary is open, and gets it once the first closes', async ({
   app,
   context,

@@ -5,7 +5,7 @@ import { columnsOf, fromStored, keyColumn, type StoredRow, TABLES, toStored } fr
 
 // Only the names of tables and columns are written into SQL. Every value is bound.
 
-const EMPTY_LOG = 'PRAGMA wal_checkpoint(TRUNCATE)';
+export const EMPTY_LOG = 'PRAGMA wal_checkpoint(TRUNCATE)';
 
 const LAST_OF_EACH_TYPE = `
   WHERE rowid IN (

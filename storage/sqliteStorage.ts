@@ -3,7 +3,7 @@ import { deleteDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import { migrate } from './migrations';
 import { LOCKING_MODE, openFile } from './openFile';
 import type { Storage } from './repository';
-import { sqliteRepository } from './sqliteRepository';
+import { EMPTY_LOG, sqliteRepository } from './sqliteRepository';
 
 const FILE_NAME = 'diary.db';
 
@@ -21,6 +21,8 @@ export const sqliteStorage: Storage = {
     connection ??= await openFile(FILE_NAME);
     await connection.execAsync(SETTINGS);
     await migrate(connection);
+    // The app may have been closed between a write and emptying the log.
+    await connection.execAsync(EMPTY_LOG).catch(() => {});
     return sqliteRepository(connection);
   },
 

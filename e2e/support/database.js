@@ -1,4 +1,5 @@
 // Opens the app's own database file, as the browser holds it, in sql.js.
+const { expect } = require('@playwright/test');
 const initSqlJs = require('sql.js');
 
 /** expo-sqlite keeps each database in a pool file, after a header that holds its name. */
@@ -22,7 +23,20 @@ async function exchangeFile(base64) {
   throw new Error('The app has not created its database yet');
 }
 
+async function isLogEmpty() {
+  const pool = await (await navigator.storage.getDirectory()).getDirectoryHandle('expo-sqlite');
+  for await (const handle of pool.values()) {
+    const file = await handle.getFile();
+    if ((await file.slice(0, 512).text()).includes('diary.db-wal')) return file.size <= 4096;
+  }
+  return true;
+}
+
+/** Waits until the main file holds everything, since sql.js cannot read the write-ahead log. */
 async function leaveApp(page) {
+  await expect(async () => expect(await page.evaluate(isLogEmpty)).toBe(true)).toPass({
+    timeout: 10_000,
+  });
   await page.route('/blank', (route) => route.fulfill({ contentType: 'text/html', body: '' }));
   await page.goto('/blank');
   await page.unroute('/blank');
