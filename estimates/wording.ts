@@ -4,7 +4,7 @@ import { formatMoney, roundTo } from '@/utils/formatNumber';
 
 import { inUnit, STANDARD_DRINK_GRAMS } from './amounts';
 import { isOffScale, MAX_SHOWN_BAC } from './bac';
-import type { PartialSum } from './totals';
+import type { PartialSum, Totals } from './totals';
 
 const UNKNOWN = '–';
 
@@ -40,3 +40,9 @@ export const formatKcal = ({ value }: Pick<PartialSum, 'value'>): string =>
 
 export const formatCost = ({ value }: Pick<PartialSum, 'value'>, currency: string): string =>
   value === null ? UNKNOWN : formatMoney(value, currency);
+
+/** Energy and cost on one line of a row. */
+export function energyAndCost({ kcal, cost }: Totals, currency: string): string {
+  const gaps = kcal.isIncomplete || cost.isIncomplete ? ' · some missing' : '';
+  return `${formatKcal(kcal)} · ${formatCost(cost, currency)}${gaps}`;
+}

@@ -82,6 +82,8 @@ export const selectTodaysEntries = deriveStable(
   (entries, today) => newestFirst(entriesOnDays(entries, today)),
 );
 
+export const selectHasDrunkToday = (state: RootState) => selectTodaysEntries(state).length > 0;
+
 /** The running session's drinks from other days. They are listed on Today but not in its totals. */
 export const selectCarriedEntries = deriveStable(
   [selectSessions, selectNow, selectToday],

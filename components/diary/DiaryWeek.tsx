@@ -8,14 +8,14 @@ import { EmptyState, Unread } from '@/components/ui/EmptyState';
 import { Row, RowGroup } from '@/components/ui/Row';
 import { corner } from '@/constants/theme';
 import { totalsOf } from '@/estimates/totals';
-import { formatAmount } from '@/estimates/wording';
+import { energyAndCost, formatAmount } from '@/estimates/wording';
 import { useAppSelector, useWeeks } from '@/store/hooks';
 import { selectProfile, selectThisWeek, selectToday } from '@/store/selectors';
 import type { Day, DrinkEntry } from '@/types/model';
 import { daysFrom, groupByDay, weeksAround } from '@/utils/calendar';
 import { formatDay } from '@/utils/formatTime';
 
-import { energyAndCost, TotalsCard } from './TotalsCard';
+import { TotalsCard } from './TotalsCard';
 import { WeekBar } from './WeekBar';
 
 function DayRow({ day, today, entries }: { day: Day; today: Day; entries?: DrinkEntry[] }) {

@@ -3,7 +3,7 @@ import { StyleSheet } from 'react-native';
 import { Card } from '@/components/ui/Card';
 import { Column, Line } from '@/components/ui/layout';
 import { Caption, Words } from '@/components/ui/Words';
-import { type Totals, totalsOf } from '@/estimates/totals';
+import { totalsOf } from '@/estimates/totals';
 import { formatAmount, formatCost, formatKcal } from '@/estimates/wording';
 import { useAppSelector } from '@/store/hooks';
 import { selectProfile } from '@/store/selectors';
@@ -41,12 +41,6 @@ export function TotalsCard({ label, entries }: { label?: string; entries: readon
       </Line>
     </Card>
   );
-}
-
-/** Energy and cost on one line of a row. */
-export function energyAndCost({ kcal, cost }: Totals, currency: string): string {
-  const gaps = kcal.isIncomplete || cost.isIncomplete ? ' · some missing' : '';
-  return `${formatKcal(kcal)} · ${formatCost(cost, currency)}${gaps}`;
 }
 
 const styles = StyleSheet.create({ total: { flexGrow: 1, flexShrink: 1 } });

@@ -25,6 +25,7 @@ const SHEET_HEIGHT = { new: 606, saved: 670 };
 
 export function EntryEditor({ editing, isOpen }: { editing: Editing; isOpen: boolean }) {
   const { draft, saved } = editing;
+  const savedTime = saved?.consumedAt ?? null;
   const dispatch = useAppDispatch();
   const parts = useHeavyParts();
   const currency = useAppSelector(selectCurrency);
@@ -42,9 +43,7 @@ export function EntryEditor({ editing, isOpen }: { editing: Editing; isOpen: boo
       consumedAt: editing.consumedAt,
     },
     resolver: (...args) =>
-      valibotResolver(entryForm(currency, dispatch(exactTime()), saved?.consumedAt ?? null))(
-        ...args,
-      ),
+      valibotResolver(entryForm(currency, dispatch(exactTime()), savedTime))(...args),
   });
   const { isDirty } = formState;
 
@@ -81,8 +80,8 @@ export function EntryEditor({ editing, isOpen }: { editing: Editing; isOpen: boo
           </>
         }
       >
-        <EntryInputs control={control} draft={draft} savedTime={saved?.consumedAt ?? null} />
-        <EntryPreview control={control} draft={draft} savedTime={saved?.consumedAt ?? null} />
+        <EntryInputs control={control} draft={draft} savedTime={savedTime} />
+        <EntryPreview control={control} draft={draft} savedTime={savedTime} />
         {saved && (
           <Button
             label="Delete entry"

@@ -1,13 +1,12 @@
 import { memo, useDeferredValue, useMemo } from 'react';
 
-import { energyAndCost } from '@/components/diary/TotalsCard';
 import { Card } from '@/components/ui/Card';
 import { EmptyState, Unread } from '@/components/ui/EmptyState';
 import { Column, Line } from '@/components/ui/layout';
 import { Caption, Words } from '@/components/ui/Words';
 import { STATS_WEEKS } from '@/constants/limits';
 import { type Trend, trendOf } from '@/estimates/trend';
-import { formatAmount, unitName } from '@/estimates/wording';
+import { energyAndCost, formatAmount, unitName } from '@/estimates/wording';
 import { useAppSelector, useWeeks } from '@/store/hooks';
 import {
   selectGoal,

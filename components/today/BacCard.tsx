@@ -14,10 +14,10 @@ import { formatBac, formatUpperBac } from '@/estimates/wording';
 import { useAppSelector } from '@/store/hooks';
 import {
   selectBac,
+  selectHasDrunkToday,
   selectNow,
   selectSessions,
   selectToday,
-  selectTodaysEntries,
 } from '@/store/selectors';
 import type { Day } from '@/types/model';
 import { formatTimeLeft, formatZeroTime, formatZeroWhen } from '@/utils/formatTime';
@@ -44,7 +44,7 @@ function LiveEstimate({ children }: PropsWithChildren) {
   const today = useAppSelector(selectToday);
   const bac = useAppSelector(selectBac);
   const curve = currentCurve(useAppSelector(selectSessions), now);
-  const hasDrunkToday = useAppSelector((state) => selectTodaysEntries(state).length > 0);
+  const hasDrunkToday = useAppSelector(selectHasDrunkToday);
   const zero = curve || hasDrunkToday ? zeroText(bac, today, now) : null;
   const upper = upperText(bac, today);
   const summary = [`Blood alcohol curve. Now ${formatBac(bac.perMille)}`, zero, upper];

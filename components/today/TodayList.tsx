@@ -12,7 +12,12 @@ import { type Cell, cellsOf, ListCell, listProps } from '@/components/ui/ListCel
 import { size, space } from '@/constants/theme';
 import { useAppSelector } from '@/store/hooks';
 import type { RootState } from '@/store/reducer';
-import { selectCarriedEntries, selectToday, selectTodaysEntries } from '@/store/selectors';
+import {
+  selectCarriedEntries,
+  selectHasDrunkToday,
+  selectToday,
+  selectTodaysEntries,
+} from '@/store/selectors';
 import type { DrinkEntry } from '@/types/model';
 
 import { FeedbackCards, MedicineBanner } from './Alerts';
@@ -27,7 +32,7 @@ function DayTotals() {
 }
 
 function NoDrinksYet() {
-  const isEmpty = useAppSelector((state) => selectTodaysEntries(state).length === 0);
+  const isEmpty = !useAppSelector(selectHasDrunkToday);
   const isCarrying = useAppSelector(selectIsCarrying);
   const hint = isCarrying
     ? 'The estimate comes from the drinks below, which count for their own day.'
